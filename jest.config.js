@@ -1,0 +1,34 @@
+const preset = require("jest-expo/android/jest-preset");
+
+const ESM_PACKAGES = [
+    "(jest-)?react-native",
+    "@react-native",
+    "expo",
+    "@expo",
+    "@shopify",
+    "@reduxjs",
+    "react-redux",
+    "immer",
+    "reanimated-color-picker",
+    "standard-navigation",
+    "d3-",
+    "delaunator",
+    "internmap",
+    "robust-predicates",
+    "uuid"
+];
+
+module.exports = {
+    preset: "jest-expo/android",
+    testEnvironment: "<rootDir>/test/support/environment.js",
+    testMatch: ["<rootDir>/test/**/*.test.js"],
+    // The first screen test of a run transforms React Native with a cold cache.
+    testTimeout: 60000,
+    setupFiles: [
+        "<rootDir>/test/support/loadCanvasKit.js",
+        "@shopify/react-native-skia/jestSetup.js"
+    ],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join("|")}))`]
+};
