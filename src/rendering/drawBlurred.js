@@ -1,0 +1,48 @@
+import { BlendMode, Skia, TileMode } from "@shopify/react-native-skia";
+
+import { drawImage } from "./drawImage";
+import { renderImage, runWithDisposal } from "./skiaResources";
+
+const REFERENCE_SHORT_EDGE = 1080;
+// At this sigma in pixels, scaling the blurred image back up is not visible.
+const REDUCED_SIGMA = 4;
+
+/**
+ * Fills `size` with blurred content, computed at reduced resolution. `blur` is the sigma
+ * in pixels at a short edge of 1080, so it is equally strong at every size. Both callbacks
+ * take `(canvas, size)`; `drawContent` must be opaque, and `drawOverlay` is not blurred.
+ */
+export const drawBlurred = (canvas, { size, blur, drawContent, drawOverlay }) =>
+    runWithDisposal((track) => {
+        const sigma = (blur * Math.min(size.width, size.height)) / REFERENCE_SHORT_EDGE;
+        const scale = Math.min(1, REDUCED_SIGMA / sigma);
+        const reducedSize = {
+            width: Math.ceil(size.width * scale),
+            height: Math.ceil(size.height * scale)
+        };
+
+        // Clamp repeats the border pixels; the default would darken the edges.
+        const filter = Skia.ImageFilter.MakeBlur(
+            sigma * scale,
+            sigma * scale,
+            TileMode.Clamp
+        );
+        const paint = track(Skia.Paint());
+        paint.setImageFilter(track(filter));
+
+        const sharpImage = track(
+            renderImage(reducedSize, (target) => drawContent(target, reducedSize))
+        );
+        const blurredImage = track(
+            renderImage(reducedSize, (target) => {
+                target.drawImage(sharpImage, 0, 0, paint);
+                drawOverlay(target, reducedSize);
+            })
+        );
+
+        drawImage(canvas, {
+            image: blurredImage,
+            rect: { x: 0, y: 0, ...size },
+            blendMode: BlendMode.Src
+        });
+    });
