@@ -26,7 +26,8 @@ module.exports = {
     testTimeout: 60000,
     setupFiles: [
         "<rootDir>/test/support/loadCanvasKit.js",
-        "@shopify/react-native-skia/jestSetup.js"
+        "@shopify/react-native-skia/jestSetup.js",
+        "<rootDir>/test/support/setupScreenMocks.js"
     ],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },

@@ -1,0 +1,52 @@
+import { sumBy } from "es-toolkit";
+import { strFromU8, strToU8 } from "fflate";
+import SparkMD5 from "spark-md5";
+
+import { monitorCalls } from "./callMonitor";
+
+/**
+ * Stands in for expo-file-system. `getDisplayUri(uri, entry)` lets the preview show a
+ * file, and `onExport({ name, bytes })` lets it download one that leaves the app.
+ */
+export const createFiles = ({ disk, documentUri, getDisplayUri, onExport }) => {
+    const resolvePath = (path) => {
+        if (typeof path !== "string") {
+            throw new TypeError(`path must be a string, got ${path}`);
+        }
+        return documentUri + path;
+    };
+    const read = (path) => disk.read(resolvePath(path));
+    const findFiles = (path) => disk.findFiles(resolvePath(path));
+
+    const functions = {
+        readBytes: (path) => read(path).slice(),
+        writeBytes: (path, bytes) => disk.write(resolvePath(path), bytes),
+        readText: (path) => strFromU8(read(path)),
+        writeText: (path, text) => disk.write(resolvePath(path), strToU8(text)),
+        exists: (path) => findFiles(path).length > 0,
+        list: (path) => disk.list(resolvePath(path)),
+        getSize: (path) => sumBy(findFiles(path), (uri) => disk.read(uri).length),
+        move: (source, target) => disk.move(resolvePath(source), resolvePath(target)),
+        remove: (path) => disk.remove(resolvePath(path)),
+        getFreeBytes: disk.getFreeBytes,
+        getChecksum: (uri) => SparkMD5.ArrayBuffer.hash(disk.read(uri)),
+        copyFromUri: (uri, path) => disk.write(resolvePath(path), disk.read(uri)),
+        copyToDirectory: (path, directoryUri, fileName) => {
+            disk.write(`${directoryUri}/${fileName}`, read(path));
+            onExport({ name: fileName, bytes: read(path) });
+        }
+    };
+
+    return {
+        ...monitorCalls(functions, "writeBytes"),
+        getUri: (path) =>
+            getDisplayUri(resolvePath(path), disk.getEntry(resolvePath(path))),
+        resolvePath,
+        setFreeBytes: disk.setFreeBytes,
+        /** Returns the path of every file below `directory`, sorted. */
+        getPaths: (directory = "") =>
+            findFiles(directory)
+                .map((uri) => uri.slice(documentUri.length))
+                .sort()
+    };
+};

@@ -1,0 +1,35 @@
+import MockNativeMethods from "@react-native/jest-preset/jest/MockNativeMethods";
+import { act, render } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import App from "@/App";
+
+import { createTestStore } from "./testStore";
+
+// Jest has no require.context.
+jest.mock("@/routeContext", () => ({
+    routeContext: require("expo-router/testing-library").getMockContext("./app")
+}));
+
+// A dropdown opens only once it has measured itself.
+MockNativeMethods.measureInWindow.mockImplementation((callback) =>
+    callback(0, 100, 400, 56)
+);
+
+/** Lets pending service calls and the renders that follow them finish. */
+export const flushUpdates = () => act(() => new Promise(setImmediate));
+
+/**
+ * Renders the whole app with its real routes, and navigates from the Albums tab to
+ * `initialUrl`. Without `store`, one is started by `createTestStore(options)`.
+ */
+export const renderApp = async ({ initialUrl = "/", ...options } = {}) => {
+    const testApp = options.store ? options : await createTestStore(options);
+    render(<App store={testApp.store} services={testApp.services} />);
+    await flushUpdates();
+    if (initialUrl !== "/") {
+        act(() => router.navigate(initialUrl));
+        await flushUpdates();
+    }
+    return testApp;
+};
