@@ -1,0 +1,5 @@
+import Constants from "expo-constants";
+
+export const application = {
+    getVersion: () => Constants.expoConfig.version
+};

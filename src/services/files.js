@@ -1,0 +1,79 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+import { WallpaperModule } from "../../modules/wallpaper";
+import { getDocumentUri, prepareTargetUri } from "./documentPaths";
+
+const getFile = (path) => new File(getDocumentUri(path));
+
+/** Returns the Directory at `path` if there is one, otherwise a File that may not exist. */
+const getEntry = (path) => {
+    const directory = new Directory(getDocumentUri(path));
+    return directory.exists ? directory : getFile(path);
+};
+
+const writeFile = async (path, content) =>
+    new File(prepareTargetUri(path)).write(content);
+
+/** A `path` is relative to the document directory; a `uri` is file:// or content://. */
+export const files = {
+    readBytes: async (path) => getFile(path).bytes(),
+
+    readText: async (path) => getFile(path).text(),
+
+    writeBytes: writeFile,
+
+    writeText: writeFile,
+
+    exists: async (path) => getEntry(path).exists,
+
+    /** Resolves to `[{ name, isDirectory }]`; empty when the directory is absent. */
+    list: async (directoryPath) => {
+        const directory = new Directory(getDocumentUri(directoryPath));
+        if (!directory.exists) return [];
+        return directory.list().map((entry) => ({
+            name: entry.name,
+            isDirectory: entry instanceof Directory
+        }));
+    },
+
+    /** Resolves to bytes: recursive for a directory, 0 when `path` is absent. */
+    getSize: async (path) => getEntry(path).size ?? 0,
+
+    /** Renames a file or a directory. `targetPath` must not exist. */
+    move: async (sourcePath, targetPath) => {
+        // The library would move the source into an existing directory.
+        if (getEntry(targetPath).exists) {
+            throw new Error(`targetPath already exists: ${targetPath}`);
+        }
+        const source = getEntry(sourcePath);
+        const targetUri = prepareTargetUri(targetPath);
+        await source.move(
+            source instanceof Directory ? new Directory(targetUri) : new File(targetUri)
+        );
+    },
+
+    remove: async (path) => {
+        const entry = getEntry(path);
+        if (entry.exists) entry.delete();
+    },
+
+    getFreeBytes: async () => Paths.availableDiskSpace,
+
+    getUri: getDocumentUri,
+
+    getChecksum: async (uri) => {
+        const { md5 } = new File(uri);
+        if (!md5) throw new Error(`Cannot read uri ${uri}`);
+        return md5;
+    },
+
+    copyFromUri: async (uri, path) =>
+        new File(uri).copy(new File(prepareTargetUri(path)), { overwrite: true }),
+
+    /**
+     * Copies into a picked directory. File.copy cannot set the name there, and on a
+     * collision it fails or deletes the user's file.
+     */
+    copyToDirectory: async (path, directoryUri, fileName) =>
+        WallpaperModule.copyToDirectory(getDocumentUri(path), directoryUri, fileName)
+};
