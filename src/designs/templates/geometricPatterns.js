@@ -1,0 +1,1 @@
+export const GEOMETRIC_PATTERN_TEMPLATES = {};
