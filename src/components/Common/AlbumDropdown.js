@@ -1,0 +1,32 @@
+import DropdownRow from "./DropdownRow";
+import { useAlbumOptions } from "./useAlbumOptions";
+
+/** Chooses an album by its cover. `noneLabel` adds a first option whose value is null. */
+const AlbumDropdown = ({
+    albumId,
+    noneLabel,
+    extraOptions = [],
+    placeholder = "Choose an album",
+    ...props
+}) => {
+    const albumOptions = useAlbumOptions();
+    const noneOption = { value: null, label: noneLabel, icon: "image-off-outline" };
+    const options = [
+        ...(noneLabel ? [noneOption] : []),
+        ...albumOptions,
+        ...extraOptions
+    ];
+    const hasValue = options.some(({ value }) => value === albumId);
+
+    return (
+        <DropdownRow
+            options={options}
+            value={albumId}
+            placeholder={placeholder}
+            {...(!hasValue && { icon: "image-multiple-outline" })}
+            {...props}
+        />
+    );
+};
+
+export default AlbumDropdown;

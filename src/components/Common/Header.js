@@ -1,0 +1,66 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useGoBack } from "@/hooks/useGoBack";
+import { SPACING } from "@/theme/tokens";
+
+import IconButton from "./IconButton";
+import Scrim from "./Scrim";
+import Text from "./Text";
+
+export const HEADER_HEIGHT = 64;
+
+/** The top bar of a stack screen. With `overPicture` it floats, white on a scrim. */
+const Header = ({
+    title,
+    actions,
+    navigationIcon = "arrow-left",
+    navigationLabel = "Back",
+    onNavigate,
+    overPicture = false
+}) => {
+    const { top } = useSafeAreaInsets();
+    const goBack = useGoBack();
+    const color = overPicture ? "onPicture" : "text";
+
+    return (
+        <View style={[{ paddingTop: top }, overPicture && styles.floating]}>
+            {overPicture && <Scrim edge="top" style={styles.scrim} />}
+            <View style={styles.bar}>
+                <IconButton
+                    icon={navigationIcon}
+                    label={navigationLabel}
+                    color={color}
+                    onPress={onNavigate ?? goBack}
+                />
+                <View style={styles.title}>
+                    {Boolean(title) && (
+                        <Text
+                            role="heading"
+                            variant="title"
+                            color={color}
+                            numberOfLines={1}
+                        >
+                            {title}
+                        </Text>
+                    )}
+                </View>
+                {actions}
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    floating: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
+    scrim: { height: "160%" },
+    bar: {
+        flexDirection: "row",
+        alignItems: "center",
+        minHeight: HEADER_HEIGHT,
+        paddingHorizontal: SPACING.xs
+    },
+    title: { flex: 1, paddingHorizontal: SPACING.sm }
+});
+
+export default Header;

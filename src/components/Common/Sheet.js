@@ -1,0 +1,66 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACING } from "@/theme/tokens";
+
+import ModalLayer from "./ModalLayer";
+import SheetSurface from "./SheetSurface";
+import Text from "./Text";
+
+/** A bottom sheet whose children scroll. Without `onDismiss` it cannot be closed. */
+const Sheet = ({ visible, title, subtitle, onDismiss, footer, children }) => {
+    const { top, bottom } = useSafeAreaInsets();
+
+    const heading = (
+        <View style={styles.heading}>
+            <Text role="heading" variant="title">
+                {title}
+            </Text>
+            {Boolean(subtitle) && (
+                <Text variant="bodySmall" color="secondaryText">
+                    {subtitle}
+                </Text>
+            )}
+        </View>
+    );
+
+    return (
+        <ModalLayer
+            visible={visible}
+            label={title}
+            onDismiss={onDismiss}
+            style={styles.layer}
+        >
+            <SheetSurface
+                heading={heading}
+                onDismiss={onDismiss}
+                style={{
+                    marginTop: top + SPACING.xl,
+                    paddingBottom: bottom + SPACING.lg
+                }}
+            >
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                >
+                    {children}
+                </ScrollView>
+                {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+            </SheetSurface>
+        </ModalLayer>
+    );
+};
+
+const styles = StyleSheet.create({
+    layer: { justifyContent: "flex-end" },
+    heading: {
+        gap: SPACING.xs,
+        paddingHorizontal: SPACING.xl,
+        paddingTop: SPACING.xs,
+        paddingBottom: SPACING.lg
+    },
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+    footer: { paddingTop: SPACING.lg }
+});
+
+export default Sheet;

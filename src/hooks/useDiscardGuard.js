@@ -1,0 +1,38 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef, useState } from "react";
+
+import { useGoBack } from "./useGoBack";
+
+/**
+ * Holds back navigation away from a screen while `hasEdits`. Spread `dialogProps` on a
+ * DiscardDialog. `leaveScreen(navigate)` leaves without asking, for use after a save;
+ * `navigate` defaults to going back.
+ */
+export const useDiscardGuard = (hasEdits) => {
+    const navigation = useNavigation();
+    const goBack = useGoBack();
+    const isLeavingRef = useRef(false);
+    const [pendingAction, setPendingAction] = useState(null);
+
+    usePreventRemove(hasEdits, ({ data: { action } }) => {
+        if (isLeavingRef.current) navigation.dispatch(action);
+        else setPendingAction(action);
+    });
+
+    const leaveScreen = (navigate = goBack) => {
+        isLeavingRef.current = true;
+        navigate();
+    };
+
+    const dialogProps = {
+        visible: pendingAction !== null,
+        onDismiss: () => setPendingAction(null),
+        onConfirm: () => {
+            setPendingAction(null);
+            navigation.dispatch(pendingAction);
+        }
+    };
+
+    return { dialogProps, leaveScreen };
+};

@@ -1,0 +1,1 @@
+export const SCREEN_LABELS = { home: "Home", lock: "Lock" };
