@@ -4,8 +4,9 @@ import { drawImage } from "./drawImage";
 import { renderImage, runWithDisposal } from "./skiaResources";
 
 const REFERENCE_SHORT_EDGE = 1080;
-// At this sigma in pixels, scaling the blurred image back up is not visible.
-const REDUCED_SIGMA = 4;
+// At this sigma in pixels, scaling the blurred image back up is not visible. Skia rounds
+// sigma to a box width; 3.7 rounds closer to a full-resolution blur than 4 does.
+const REDUCED_SIGMA = 3.7;
 
 /**
  * Fills `size` with blurred content, computed at reduced resolution. `blur` is the sigma
