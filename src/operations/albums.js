@@ -1,0 +1,88 @@
+import { removeAlbum } from "@/state/actions";
+import { commit } from "@/state/persistenceThunks";
+import { addAlbum, changeAlbum } from "@/state/reducers/albumsReducer";
+import { selectAlbum, selectAlbums } from "@/state/selectors/albums";
+import { selectAlbumPictures } from "@/state/selectors/pictures";
+import { logError } from "@/utils/errors";
+import { MAX_ALBUM_COUNT } from "@/utils/limits";
+import { parseName } from "@/utils/names";
+import { PICTURES_DIRECTORY, getParentDirectory } from "@/utils/paths";
+
+import { assertBelowLimit } from "./assertBelowLimit";
+import { cancelImport } from "./import/runImport";
+import { commitLibraryChange, runLibraryTransaction } from "./libraryTransaction";
+import { applyEdit } from "./wallpaper/applyEdit";
+
+const getSourceFields = (directory) => ({
+    source: directory ? "folder" : "picked",
+    folderUri: directory?.uri ?? null,
+    folderName: directory?.name ?? null
+});
+
+/** Gives up the grant for `folderUri` unless an album follows it. Never rejects. */
+export const releaseUnusedDirectory =
+    (folderUri) =>
+    async (dispatch, getState, { services: { directories } }) => {
+        const isFollowed = selectAlbums(getState()).some(
+            (album) => album.folderUri === folderUri
+        );
+        if (folderUri && !isFollowed)
+            await directories.release(folderUri).catch(logError);
+    };
+
+/** Resolves to the new album's id. `directory` is a `pickDirectory` result or null. */
+export const createAlbum =
+    ({ name, order = "shuffle", directory = null }) =>
+    async (dispatch, getState, { services: { clock, random } }) => {
+        assertBelowLimit(selectAlbums(getState()).length, MAX_ALBUM_COUNT, "albums");
+        const album = {
+            id: random.createId(),
+            name: parseName(name),
+            ...getSourceFields(directory),
+            order,
+            createdAt: new Date(clock.now()).toISOString()
+        };
+        await dispatch(commit(addAlbum(album)));
+        return album.id;
+    };
+
+/** Changes the given fields. `directory: null` stops following; a new one needs a rescan. */
+export const updateAlbum =
+    ({ albumId, name, order, directory }) =>
+    async (dispatch, getState) => {
+        const album = selectAlbum(getState(), albumId);
+        const changes = {
+            name: parseName(name ?? album.name),
+            order: order ?? album.order,
+            ...(directory !== undefined && {
+                ...getSourceFields(directory),
+                accessLost: false,
+                scanPaused: false,
+                skippedCount: 0
+            })
+        };
+        if (directory !== undefined && directory?.uri !== album.folderUri) {
+            dispatch(cancelImport(albumId));
+        }
+        await dispatch(applyEdit(commit(changeAlbum({ albumId, changes }))));
+        await dispatch(releaseUnusedDirectory(album.folderUri));
+    };
+
+/** Removes the album and all references to it in one write, and its files afterwards. */
+export const deleteAlbum = (albumId) => async (dispatch, getState) => {
+    const folderUri = selectAlbum(getState(), albumId)?.folderUri;
+    dispatch(cancelImport(albumId));
+    const removal = runLibraryTransaction(async (obsoletePaths) => {
+        const pictures = selectAlbumPictures(getState(), albumId);
+        const pictureIds = new Set(pictures.map(({ id }) => id));
+        await dispatch(commitLibraryChange(() => removeAlbum({ albumId, pictureIds })));
+        obsoletePaths.push(
+            ...new Set([
+                `${PICTURES_DIRECTORY}/${albumId}`,
+                ...pictures.map(({ localPath }) => getParentDirectory(localPath))
+            ])
+        );
+    });
+    await dispatch(applyEdit(removal));
+    await dispatch(releaseUnusedDirectory(folderUri));
+};

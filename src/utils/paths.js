@@ -1,0 +1,12 @@
+// Top-level directories, relative to the document directory.
+export const PICTURES_DIRECTORY = "pictures";
+export const RENDERED_DIRECTORY = "rendered";
+export const TEMPORARY_DIRECTORY = "temporary";
+export const JOURNAL_DIRECTORY = "journal";
+
+export const FILE_EXTENSIONS = { jpeg: "jpg", png: "png", webp: "webp" };
+
+export const getPicturePath = ({ albumId, pictureId, format }) =>
+    `${PICTURES_DIRECTORY}/${albumId}/${pictureId}.${FILE_EXTENSIONS[format]}`;
+
+export const getParentDirectory = (path) => path.slice(0, path.lastIndexOf("/"));

@@ -1,0 +1,2 @@
+/** In the order in which wallpapers are set: a mirrored Lock depends on Home. */
+export const SCREENS = ["home", "lock"];
