@@ -14,7 +14,10 @@ export const createArchive = ({ disk, files }) => {
             if (fileUris.length === 0) {
                 throw new Error(`File or folder doesn't exist: path=${sourcePath}`);
             }
-            const parentLength = sourceUri.lastIndexOf("/") + 1;
+            // A directory contributes its children, without its own name.
+            const parentLength = disk.getEntry(sourceUri)
+                ? sourceUri.lastIndexOf("/") + 1
+                : sourceUri.length + 1;
             for (const uri of fileUris) {
                 entries[uri.slice(parentLength)] = disk.read(uri);
             }

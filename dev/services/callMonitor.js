@@ -6,18 +6,22 @@ const summarizeArgument = (value) =>
 
 /**
  * Wraps the asynchronous functions of a stand-in, so that their calls are recorded and
- * can be made to reject. `defaultName` is the function that the controls address when
+ * can be paused or made to reject. `defaultName` is the function that the controls address when
  * they are given no name.
  */
 export const monitorCalls = (functions, defaultName) => {
     const calls = mapValues(functions, () => []);
     const queuedErrors = mapValues(functions, () => []);
+    let pause = null;
 
     const monitoredFunctions = mapValues(
         functions,
         (implementation, name) =>
             async (...args) => {
                 calls[name].push(args.map(summarizeArgument));
+                if (pause?.name === name && pause.remainingCount-- <= 0) {
+                    await new Promise((resume) => pause.waitingCalls.push(resume));
+                }
                 if (queuedErrors[name].length > 0) {
                     throw queuedErrors[name].shift();
                 }
@@ -32,6 +36,14 @@ export const monitorCalls = (functions, defaultName) => {
         clearCalls: () => Object.values(calls).forEach((list) => list.splice(0)),
         rejectNextCall: (error, name = defaultName) => {
             queuedErrors[name].push(error);
+        },
+        /** Lets `allowedCount` more calls through; later ones wait for `resumeCalls`. */
+        pauseCalls: (name = defaultName, allowedCount = 0) => {
+            pause = { name, remainingCount: allowedCount, waitingCalls: [] };
+        },
+        resumeCalls: () => {
+            pause?.waitingCalls.forEach((resume) => resume());
+            pause = null;
         }
     };
 };

@@ -43,6 +43,7 @@ export const createFiles = ({ disk, documentUri, getDisplayUri, onExport }) => {
             getDisplayUri(resolvePath(path), disk.getEntry(resolvePath(path))),
         resolvePath,
         setFreeBytes: disk.setFreeBytes,
+        isFull: () => disk.getFreeBytes() === 0,
         /** Returns the path of every file below `directory`, sorted. */
         getPaths: (directory = "") =>
             findFiles(directory)

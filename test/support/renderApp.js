@@ -6,9 +6,18 @@ import App from "@/App";
 
 import { createTestStore } from "./testStore";
 
-// Jest has no require.context.
+// Jest has no require.context. The testing library's index would also mock Reanimated.
 jest.mock("@/routeContext", () => ({
-    routeContext: require("expo-router/testing-library").getMockContext("./app")
+    routeContext: require("expo-router/build/testing-library/mock-config").getMockContext(
+        "./app"
+    )
+}));
+
+// The real functions read the URL scheme from the native app's manifest.
+jest.mock("expo-linking", () => ({
+    ...jest.requireActual("expo-linking"),
+    createURL: (path) => `wallturn://${path}`,
+    addEventListener: () => ({ remove: () => {} })
 }));
 
 // A dropdown opens only once it has measured itself.
