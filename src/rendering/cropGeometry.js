@@ -1,5 +1,6 @@
+import { MAX_CROP_SCALE } from "@/utils/limits";
+
 export const MIN_CROP_SCALE = 1;
-export const MAX_CROP_SCALE = 5;
 export const CENTERED_CROP = { fit: "fill", scale: 1, offsetX: 0, offsetY: 0 };
 
 // These functions are worklets, which cannot call es-toolkit's clamp.
