@@ -1,10 +1,14 @@
 import MockNativeMethods from "@react-native/jest-preset/jest/MockNativeMethods";
 import { act, render } from "@testing-library/react-native";
+import { delay } from "es-toolkit";
 import { router } from "expo-router";
 
 import App from "@/App";
 
 import { createTestStore } from "./testStore";
+
+// The tab navigator sets state on a timer after each transition.
+const TAB_TRANSITION_MS = 60;
 
 // Jest has no require.context. The testing library's index would also mock Reanimated.
 jest.mock("@/routeContext", () => ({
@@ -40,5 +44,6 @@ export const renderApp = async ({ initialUrl = "/", ...options } = {}) => {
         act(() => router.navigate(initialUrl));
         await flushUpdates();
     }
+    await act(() => delay(TAB_TRANSITION_MS));
     return testApp;
 };
