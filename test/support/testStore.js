@@ -23,6 +23,13 @@ export const addTestAlbum = async (
     return albumId;
 };
 
+/** Starts a process the way a native trigger does: nothing is read until it fires. */
+export const startBackgroundStore = (services) => {
+    const store = createStore(services);
+    store.dispatch(registerTriggers());
+    return { store, services };
+};
+
 /**
  * Starts the app without its screens. Passing the `services` of an earlier store
  * restarts it on the same phone. With `pictureCount`, an album is created and chosen
@@ -34,8 +41,7 @@ export const createTestStore = async ({
     screens = ["home"],
     ...albumOptions
 } = {}) => {
-    const store = createStore(services);
-    store.dispatch(registerTriggers());
+    const { store } = startBackgroundStore(services);
     await store.dispatch(openApp());
     if (pictureCount === 0) {
         return { store, services };
