@@ -1,4 +1,6 @@
-import { sumBy, uniqBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
+
+import { createDirectoryIndex } from "./directoryIndex";
 
 const CAPACITY_BYTES = 64 * 1024 ** 3;
 
@@ -11,13 +13,21 @@ export const createDisk = ({ entries, clock }) => {
     let freeBytes =
         CAPACITY_BYTES - sumBy([...entries.values()], (entry) => entry.bytes.length);
 
-    /** Returns the URI of the file at `uri`, or of every file below that directory. */
-    const findFiles = (uri) => {
-        const prefix = uri.endsWith("/") ? uri : `${uri}/`;
-        return entries.has(uri)
-            ? [uri]
-            : [...entries.keys()].filter((fileUri) => fileUri.startsWith(prefix));
+    const index = createDirectoryIndex(entries.keys());
+
+    const setEntry = (uri, entry) => {
+        entries.set(uri, entry);
+        index.addUri(uri);
     };
+
+    const deleteEntry = (uri) => {
+        entries.delete(uri);
+        index.removeUri(uri);
+    };
+
+    /** Returns the URI of the file at `uri`, or of every file below that directory. */
+    const findFiles = (uri) =>
+        entries.has(uri) ? [uri] : index.getChildUris(uri).flatMap(findFiles);
 
     const getEntry = (uri) => entries.get(uri) ?? null;
 
@@ -32,7 +42,7 @@ export const createDisk = ({ entries, clock }) => {
     const write = (uri, bytes, modifiedAt = clock.now()) => {
         freeBytes += getEntry(uri)?.bytes.length ?? 0;
         const writtenBytes = bytes.slice(0, freeBytes);
-        entries.set(uri, { bytes: writtenBytes, modifiedAt });
+        setEntry(uri, { bytes: writtenBytes, modifiedAt });
         freeBytes -= writtenBytes.length;
         if (writtenBytes.length < bytes.length) {
             throw new Error(`ENOSPC: no space left on device: uri=${uri}`);
@@ -42,7 +52,7 @@ export const createDisk = ({ entries, clock }) => {
     const remove = (uri) => {
         for (const fileUri of findFiles(uri)) {
             freeBytes += read(fileUri).length;
-            entries.delete(fileUri);
+            deleteEntry(fileUri);
         }
     };
 
@@ -55,20 +65,17 @@ export const createDisk = ({ entries, clock }) => {
             throw new Error(`EEXIST: target exists: uri=${targetUri}`);
         }
         for (const fileUri of fileUris) {
-            entries.set(targetUri + fileUri.slice(sourceUri.length), getEntry(fileUri));
-            entries.delete(fileUri);
+            setEntry(targetUri + fileUri.slice(sourceUri.length), getEntry(fileUri));
+            deleteEntry(fileUri);
         }
     };
 
     /** Returns the direct children of a directory as `{ name, isDirectory }`. */
-    const list = (directoryUri) => {
-        const prefix = directoryUri.endsWith("/") ? directoryUri : `${directoryUri}/`;
-        const children = findFiles(prefix).map((fileUri) => {
-            const [name, ...descendants] = fileUri.slice(prefix.length).split("/");
-            return { name, isDirectory: descendants.length > 0 };
-        });
-        return uniqBy(children, (child) => child.name);
-    };
+    const list = (directoryUri) =>
+        index.getChildUris(directoryUri).map((uri) => ({
+            name: uri.slice(uri.lastIndexOf("/") + 1),
+            isDirectory: !entries.has(uri)
+        }));
 
     return {
         findFiles,
