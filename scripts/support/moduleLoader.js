@@ -9,7 +9,8 @@ const loadSkia = async () => {
     const { JsiSkApi } = require("@shopify/react-native-skia/lib/commonjs/skia/web");
     const enums = require("@shopify/react-native-skia/lib/commonjs/skia/types");
 
-    return { ...enums, Skia: JsiSkApi(await initializeCanvasKit()) };
+    const CanvasKit = await initializeCanvasKit();
+    return { ...enums, CanvasKit, Skia: JsiSkApi(CanvasKit) };
 };
 
 /**
