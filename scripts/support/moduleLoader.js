@@ -1,3 +1,4 @@
+const skiaEnums = require("@shopify/react-native-skia/lib/commonjs/skia/types");
 const { createJiti } = require("jiti");
 const path = require("node:path");
 
@@ -7,10 +8,9 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
 const loadSkia = async () => {
     const initializeCanvasKit = require("canvaskit-wasm/bin/full/canvaskit");
     const { JsiSkApi } = require("@shopify/react-native-skia/lib/commonjs/skia/web");
-    const enums = require("@shopify/react-native-skia/lib/commonjs/skia/types");
 
     const CanvasKit = await initializeCanvasKit();
-    return { ...enums, CanvasKit, Skia: JsiSkApi(CanvasKit) };
+    return { ...skiaEnums, CanvasKit, Skia: JsiSkApi(CanvasKit) };
 };
 
 /**
@@ -18,7 +18,7 @@ const loadSkia = async () => {
  * `modulePath` relative to the project root. `skia` is the result of `loadSkia()`; omit it
  * under `node --jitless`, which has no WebAssembly.
  */
-const createModuleLoader = ({ skia = {} } = {}) => {
+const createModuleLoader = ({ skia = skiaEnums } = {}) => {
     const jiti = createJiti(__filename, {
         alias: { "@": path.join(PROJECT_DIRECTORY, "src") },
         virtualModules: { "@shopify/react-native-skia": skia },
