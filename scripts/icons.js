@@ -19,6 +19,11 @@ const ICONS = [
     { fileName: "splash-icon.png", zoom: 1.5 }
 ];
 
+// The phone cards of the first-run screen, which must appear without a render at start.
+const CARD_SIZE = { width: 480, height: 1000 };
+const CARD_JPEG_QUALITY = 82;
+const CARD_TEMPLATES = { left: "dunes", center: "dunes", right: "halftone" };
+
 const writeAsset = (fileName, bytes) => {
     const filePath = path.join(PROJECT_DIRECTORY, "assets", fileName);
     fs.mkdirSync(path.dirname(filePath), { recursive: true });
@@ -30,6 +35,8 @@ const main = async () => {
     const skia = await loadSkia();
     const loadModule = createModuleLoader({ skia });
     const { renderImage } = loadModule("src/rendering/skiaResources.js");
+    const { DESIGN_CATALOG } = loadModule("src/designs/catalog.js");
+    const { renderDesign } = loadModule("src/designs/renderDesign.js");
     const { DARK_COLORS } = loadModule("src/theme/tokens.js");
 
     for (const { fileName, zoom, hasBackground, isMonochrome } of ICONS) {
@@ -47,6 +54,17 @@ const main = async () => {
             }
         );
         writeAsset(fileName, image.encodeToBytes());
+    }
+
+    for (const [position, template] of Object.entries(CARD_TEMPLATES)) {
+        const design = DESIGN_CATALOG.find(
+            (candidate) => candidate.template === template
+        );
+        const image = renderDesign(design, CARD_SIZE);
+        writeAsset(
+            `first-run/${position}.jpg`,
+            image.encodeToBytes(skia.ImageFormat.JPEG, CARD_JPEG_QUALITY)
+        );
     }
 };
 

@@ -1,17 +1,14 @@
 // Coordinates are those of an adaptive icon: a 108 dp square with a safe circle of 66 dp.
 const LOGO_SIZE = 108;
 
-const BACK_CARD = {
-    path: "M45 28h22a8 8 0 0 1 8 8v36a8 8 0 0 1 -8 8h-22a8 8 0 0 1 -8 -8v-36a8 8 0 0 1 8 -8z",
-    rotation: [-17, 50, 88]
-};
-// The front card's top right corner is turned over, like a page.
-const FRONT_CARD =
-    "M49 30h14l15 15v28a8 8 0 0 1 -8 8h-21a8 8 0 0 1 -8 -8v-35a8 8 0 0 1 8 -8z";
-const FOLD = "M63 30l15 15h-10a5 5 0 0 1 -5 -5z";
-const SUN = "M47.5 50a6 6 0 1 0 12 0a6 6 0 1 0 -12 0z";
-const FAR_HILL = "M41 63c6 3 11 2 17 -1s12 -6 20 -2v21h-37z";
-const NEAR_HILL = "M41 70c7 -4 13 -2 19 1s11 3 18 0v10h-37z";
+const CARD =
+    "M54 26h16a8 8 0 0 1 8 8v40a8 8 0 0 1 -8 8h-16a8 8 0 0 1 -8 -8v-40a8 8 0 0 1 8 -8z";
+// The back card is the same shape, turned: degrees, then the pivot's x and y.
+const BACK_CARD_ROTATION = [-19, 62, 96];
+const SUN = "M59 44a6 6 0 1 0 12 0a6 6 0 1 0 -12 0z";
+const FAR_HILL = "M46 60c5 3 10 3 15 0s11 -6 17 -2v24h-32z";
+const NEAR_HILL = "M46 69c6 -4 11 -3 16 0s10 4 16 1v12h-32z";
+const HORIZON = "M44 63c7 4 12 4 17 1s12 -6 19 -1";
 
 const GAP_WIDTH = 5;
 
@@ -56,25 +53,23 @@ const drawLogo = (skia, canvas, { isMonochrome }) => {
 
     canvas.saveLayer();
     canvas.save();
-    canvas.rotate(...BACK_CARD.rotation);
-    fillPath(BACK_CARD.path, ...(isMonochrome ? ["#ffffff"] : ["#3fc5e0", "#5b3fe0"]));
+    canvas.rotate(...BACK_CARD_ROTATION);
+    fillPath(CARD, ...(isMonochrome ? ["#ffffff"] : ["#3fc5e0", "#5b3fe0"]));
     canvas.restore();
-    clearPath(FRONT_CARD);
-    clearPath(FRONT_CARD, GAP_WIDTH);
+    clearPath(CARD);
+    clearPath(CARD, GAP_WIDTH);
 
     canvas.save();
-    clipToPath(FRONT_CARD);
+    clipToPath(CARD);
     if (isMonochrome) {
         canvas.drawColor(skia.Skia.Color("#ffffff"));
         clearPath(SUN);
-        clearPath("M39 66c8 4 13 3 19 0s12 -6 22 -1", GAP_WIDTH / 2);
-        clearPath("M63 28v12a5 5 0 0 0 5 5h12", GAP_WIDTH / 2);
+        clearPath(HORIZON, GAP_WIDTH / 2);
     } else {
-        fillPath(FRONT_CARD, "#ff8a66", "#ffc27a", "#ffdcab");
+        fillPath(CARD, "#ff8a66", "#ffc27a", "#ffdcab");
         fillPath(SUN, "#fff6e8");
         fillPath(FAR_HILL, "#e5566b");
         fillPath(NEAR_HILL, "#8a2f66");
-        fillPath(FOLD, "#ffffff", "#ffe3c2");
     }
     canvas.restore();
     canvas.restore();

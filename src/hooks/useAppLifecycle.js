@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useDispatch } from "react-redux";
 
-import { leaveApp, openApp } from "@/operations/lifecycle";
+import { leaveApp, openApp, resumeApp } from "@/operations/lifecycle";
 
 /** Reports the first launch and every move between foreground and background. */
 export const useAppLifecycle = () => {
@@ -11,7 +11,7 @@ export const useAppLifecycle = () => {
     useEffect(() => {
         dispatch(openApp());
         const subscription = AppState.addEventListener("change", (appState) => {
-            if (appState === "active") dispatch(openApp());
+            if (appState === "active") dispatch(resumeApp());
             if (appState === "background") dispatch(leaveApp());
         });
         return () => subscription.remove();

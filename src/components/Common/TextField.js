@@ -3,7 +3,7 @@ import { TextInput } from "react-native-paper";
 
 import { RADII, SPACING } from "@/theme/tokens";
 
-import Text from "./Text";
+import FieldError from "./FieldError";
 
 /** `error` is the message shown under the field. Other props go to the input. */
 const TextField = ({ label, error, ...props }) => (
@@ -16,24 +16,13 @@ const TextField = ({ label, error, ...props }) => (
             outlineStyle={styles.outline}
             {...props}
         />
-        {Boolean(error) && (
-            <Text
-                role="alert"
-                aria-live="polite"
-                variant="bodySmall"
-                color="error"
-                style={styles.error}
-            >
-                {error}
-            </Text>
-        )}
+        <FieldError message={error} />
     </View>
 );
 
 const styles = StyleSheet.create({
     field: { gap: SPACING.xs },
-    outline: { borderRadius: RADII.tile },
-    error: { paddingHorizontal: SPACING.lg }
+    outline: { borderRadius: RADII.tile }
 });
 
 export default TextField;

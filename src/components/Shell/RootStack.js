@@ -2,6 +2,7 @@ import { Stack, ThemeProvider } from "expo-router";
 import { useMemo } from "react";
 import { useTheme } from "react-native-paper";
 
+import IncomingPhotosProvider from "@/components/Albums/Share/IncomingPhotosProvider";
 import { createNavigationTheme } from "@/theme/navigationTheme";
 
 const RootStack = () => {
@@ -10,7 +11,9 @@ const RootStack = () => {
 
     return (
         <ThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <IncomingPhotosProvider>
+                <Stack screenOptions={{ headerShown: false }} />
+            </IncomingPhotosProvider>
         </ThemeProvider>
     );
 };

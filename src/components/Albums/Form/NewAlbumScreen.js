@@ -1,0 +1,5 @@
+import AlbumForm from "./AlbumForm";
+
+const NewAlbumScreen = () => <AlbumForm />;
+
+export default NewAlbumScreen;

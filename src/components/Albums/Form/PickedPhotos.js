@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+
+import Button from "@/components/Common/Button";
+import Text from "@/components/Common/Text";
+import { SPACING, TOUCH_TARGET } from "@/theme/tokens";
+import { formatCount } from "@/utils/format";
+
+import PhotoStrip from "../PhotoStrip";
+
+const PickedPhotos = ({ photos, disabled, onAdd, onClear }) => (
+    <View>
+        <PhotoStrip photos={photos} />
+        <View style={styles.row}>
+            <Text variant="bodySmall" color="secondaryText" style={styles.count}>
+                {formatCount(photos.length, "photo")} picked
+            </Text>
+            <Button variant="text" label="Clear" disabled={disabled} onPress={onClear} />
+            <Button variant="text" label="Add more" disabled={disabled} onPress={onAdd} />
+        </View>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        minHeight: TOUCH_TARGET,
+        marginRight: -SPACING.sm,
+        marginBottom: -SPACING.md
+    },
+    count: { flexGrow: 1, paddingLeft: SPACING.xs }
+});
+
+export default PickedPhotos;

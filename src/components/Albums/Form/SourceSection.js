@@ -1,0 +1,83 @@
+import Banner from "@/components/Common/Banner";
+import ButtonRow from "@/components/Common/ButtonRow";
+import SectionHeader from "@/components/Common/SectionHeader";
+
+import LargeDirectoryDialog from "../LargeDirectoryDialog";
+import PhotoPermissionDialog from "../PhotoPermissionDialog";
+import { useDirectoryPicker } from "../useDirectoryPicker";
+import { usePhotoPicker } from "../usePhotoPicker";
+import DirectoryRow from "./DirectoryRow";
+import PickedPhotos from "./PickedPhotos";
+import SourceCard from "./SourceCard";
+
+/** The "Pictures" part of the form. `albumDraft` is the result of `useAlbumDraft`. */
+const SourceSection = ({ album, albumDraft, directoryError, disabled }) => {
+    const { draft, changeDraft, clearPhotos, replaceDirectory } = albumDraft;
+    const photoPicker = usePhotoPicker((photos) =>
+        changeDraft({ photos: [...draft.photos, ...photos] })
+    );
+    const directoryPicker = useDirectoryPicker(replaceDirectory);
+    const isPicked = draft.source === "picked";
+
+    const choosePhotos = () => {
+        changeDraft({ source: "picked" });
+        if (isPicked || draft.photos.length === 0) photoPicker.pickPhotos();
+    };
+
+    const chooseDirectory = () => {
+        changeDraft({ source: "folder" });
+        if (!draft.directory && !album?.folderUri) directoryPicker.pickDirectory();
+    };
+
+    return (
+        <>
+            <SectionHeader title="Pictures" />
+            <ButtonRow role="radiogroup" aria-label="Pictures">
+                <SourceCard
+                    icon="image-multiple-outline"
+                    title="Pick photos"
+                    subtitle="Choose them yourself"
+                    isSelected={isPicked}
+                    disabled={disabled}
+                    onPress={choosePhotos}
+                />
+                <SourceCard
+                    icon="folder-sync-outline"
+                    title="Follow folder"
+                    subtitle="New photos join in"
+                    isSelected={!isPicked}
+                    disabled={disabled}
+                    onPress={chooseDirectory}
+                />
+            </ButtonRow>
+            {isPicked && draft.photos.length > 0 && (
+                <PickedPhotos
+                    photos={draft.photos}
+                    disabled={disabled}
+                    onAdd={photoPicker.pickPhotos}
+                    onClear={clearPhotos}
+                />
+            )}
+            {isPicked && Boolean(album?.folderUri) && (
+                <Banner
+                    tone="info"
+                    message={`The album will stop following ${album.folderName}. It keeps its pictures.`}
+                />
+            )}
+            {!isPicked && (
+                <DirectoryRow
+                    album={album}
+                    directory={draft.directory}
+                    error={directoryError}
+                    isMeasuring={directoryPicker.isMeasuring}
+                    disabled={disabled}
+                    onPress={directoryPicker.pickDirectory}
+                />
+            )}
+            <PhotoPermissionDialog {...photoPicker} />
+            <LargeDirectoryDialog {...directoryPicker.dialogProps} />
+        </>
+    );
+};
+
+export default SourceSection;

@@ -1,0 +1,37 @@
+import Banner from "@/components/Common/Banner";
+import ConfirmDialog from "@/components/Common/ConfirmDialog";
+import { formatBytes, formatCount } from "@/utils/format";
+import { MAX_PICTURE_COUNT } from "@/utils/limits";
+
+import SizeRow from "./SizeRow";
+
+/** Asks before a large `directory`, a result of `measureDirectory` with its name, is copied. */
+const LargeDirectoryDialog = ({ directory, onConfirm, onDismiss }) => {
+    if (!directory) return null;
+    const { name, pictureCount, totalBytes, freeBytes, exceedsFreeSpace, exceedsLimit } =
+        directory;
+
+    return (
+        <ConfirmDialog
+            visible
+            title={`Copy ${formatCount(pictureCount, "picture")}?`}
+            message={`Wallturn keeps its own copy of each picture in ${name}. Copies are usually smaller than the originals.`}
+            confirmLabel="Continue"
+            onConfirm={onConfirm}
+            onDismiss={onDismiss}
+        >
+            <SizeRow label="Size of the originals" value={formatBytes(totalBytes)} />
+            <SizeRow label="Free on this phone" value={formatBytes(freeBytes)} />
+            {exceedsLimit && (
+                <Banner
+                    message={`Wallturn holds up to ${formatCount(MAX_PICTURE_COUNT, "picture")}, so some will be left out.`}
+                />
+            )}
+            {exceedsFreeSpace && (
+                <Banner message="They may not all fit. Copying stops before your phone is full." />
+            )}
+        </ConfirmDialog>
+    );
+};
+
+export default LargeDirectoryDialog;

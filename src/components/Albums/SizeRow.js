@@ -1,0 +1,18 @@
+import { StyleSheet, View } from "react-native";
+
+import Text from "@/components/Common/Text";
+import { SPACING } from "@/theme/tokens";
+
+const SizeRow = ({ label, value }) => (
+    <View accessible style={styles.row}>
+        <Text style={styles.label}>{label}</Text>
+        <Text variant="label">{value}</Text>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", gap: SPACING.md },
+    label: { flex: 1 }
+});
+
+export default SizeRow;

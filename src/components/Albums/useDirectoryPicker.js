@@ -1,0 +1,47 @@
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+
+import { useOperation } from "@/hooks/useOperation";
+import { useServices } from "@/hooks/useServices";
+import { releaseUnusedDirectory } from "@/operations/albums";
+import { measureDirectory } from "@/operations/import/scanDirectory";
+
+/**
+ * `pickDirectory()` opens the system picker, measures the directory and passes it to
+ * `onPicked`; a large one only after confirmation. Spread `dialogProps` on a
+ * LargeDirectoryDialog.
+ */
+export const useDirectoryPicker = (onPicked) => {
+    const dispatch = useDispatch();
+    const runOperation = useOperation();
+    const { pickers } = useServices();
+    const [isMeasuring, setIsMeasuring] = useState(false);
+    const [largeDirectory, setLargeDirectory] = useState(null);
+
+    const pickDirectory = async () => {
+        const { value: grant } = await runOperation(() => pickers.pickDirectory());
+        if (!grant) return;
+
+        setIsMeasuring(true);
+        const { ok, value: size } = await runOperation(measureDirectory(grant.uri));
+        setIsMeasuring(false);
+
+        if (!ok) dispatch(releaseUnusedDirectory(grant.uri));
+        else if (size.needsConfirmation) setLargeDirectory({ ...grant, ...size });
+        else onPicked({ ...grant, ...size });
+    };
+
+    const dialogProps = {
+        directory: largeDirectory,
+        onConfirm: () => {
+            setLargeDirectory(null);
+            onPicked(largeDirectory);
+        },
+        onDismiss: () => {
+            setLargeDirectory(null);
+            dispatch(releaseUnusedDirectory(largeDirectory.uri));
+        }
+    };
+
+    return { pickDirectory, isMeasuring, dialogProps };
+};

@@ -1,1 +1,0 @@
-export const SCREEN_LABELS = { home: "Home", lock: "Lock" };
