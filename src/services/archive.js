@@ -1,6 +1,6 @@
 import {
     NO_COMPRESSION,
-    getUncompressedSize,
+    listContents,
     subscribe,
     unzip,
     zip
@@ -42,5 +42,15 @@ export const archive = {
             unzip(getAbsolutePath(zipPath), getAbsolutePath(targetDirectory))
         ),
 
-    getUncompressedSize: async (zipPath) => getUncompressedSize(getAbsolutePath(zipPath))
+    unzipEntry: async (zipPath, targetDirectory, entryPath) => {
+        await unzip(getAbsolutePath(zipPath), getAbsolutePath(targetDirectory), {
+            entries: [entryPath]
+        });
+    },
+
+    /** Resolves to `[{ path, size }]` without extracting; `size` is uncompressed. */
+    listFiles: async (zipPath) =>
+        (await listContents(getAbsolutePath(zipPath)))
+            .filter(({ isDirectory }) => !isDirectory)
+            .map(({ path, size }) => ({ path, size }))
 };

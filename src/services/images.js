@@ -27,6 +27,17 @@ const saveImage = async (image, path, { format, size }) => {
     }
 };
 
+// Import decodes each file twice in a row, and the check costs a decode of its own.
+let lastCompleteUri;
+
+// BitmapFactory, and therefore Glide, pads a truncated file instead of failing.
+const assertImageComplete = async (uri) => {
+    if (uri !== lastCompleteUri && (await WallpaperModule.isImageTruncated(uri))) {
+        throw new Error(`Image data ends early in uri ${uri}`);
+    }
+    lastCompleteUri = uri;
+};
+
 // Glide's decoder for animated files ignores the box; saveImage resizes those.
 const fitInsideBox = ({ width, height }, { maxWidth, maxHeight }) => {
     const scale = Math.min(1, maxWidth / width, maxHeight / height);
@@ -42,10 +53,7 @@ export const images = {
      * (`{ maxWidth, maxHeight }` in pixels) and never enlarged. Call `release` afterwards.
      */
     decode: async (uri, box) => {
-        // BitmapFactory, and therefore Glide, pads a truncated file instead of failing.
-        if (await WallpaperModule.isImageTruncated(uri)) {
-            throw new Error(`Image data ends early in uri ${uri}`);
-        }
+        await assertImageComplete(uri);
         const image = await Image.loadAsync({ uri }, box);
         const decodedSize = fitInsideBox(image, box);
         return {
