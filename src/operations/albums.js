@@ -30,21 +30,26 @@ export const releaseUnusedDirectory =
             await directories.release(folderUri).catch(logError);
     };
 
-/** Resolves to the new album's id. `directory` is a `pickDirectory` result or null. */
-export const createAlbum =
+/** Returns a valid album that is not stored yet. `directory` is a `pickDirectory` result. */
+export const buildAlbum =
     ({ name, order = "shuffle", directory = null }) =>
-    async (dispatch, getState, { services: { clock, random } }) => {
+    (dispatch, getState, { services: { clock, random } }) => {
         assertBelowLimit(selectAlbums(getState()).length, MAX_ALBUM_COUNT, "albums");
-        const album = {
+        return {
             id: random.createId(),
             name: parseName(name),
             ...getSourceFields(directory),
             order,
             createdAt: new Date(clock.now()).toISOString()
         };
-        await dispatch(commit(addAlbum(album)));
-        return album.id;
     };
+
+/** Takes the options of `buildAlbum`, and resolves to the new album's id. */
+export const createAlbum = (options) => async (dispatch) => {
+    const album = dispatch(buildAlbum(options));
+    await dispatch(commit(addAlbum(album)));
+    return album.id;
+};
 
 /** Changes the given fields. `directory: null` stops following; a new one needs a rescan. */
 export const updateAlbum =

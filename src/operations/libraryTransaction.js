@@ -60,8 +60,11 @@ export const runLibraryTransaction =
 /**
  * Stores the action that `getAction(state)` returns, between two change jobs, so that no
  * job refers to a picture that is being removed or is not saved yet.
+ * `precedingActions` are stored in the same write.
  */
 export const commitLibraryChange =
-    (getAction) =>
+    (getAction, precedingActions = []) =>
     (dispatch, getState, { wallpaperMutex }) =>
-        wallpaperMutex.runExclusive(() => dispatch(commit(getAction(getState()))));
+        wallpaperMutex.runExclusive(() =>
+            dispatch(commit(...precedingActions, getAction(getState())))
+        );

@@ -24,9 +24,12 @@ export const checkCapacity =
             : null;
     };
 
-/** Appends pictures whose files exist, with strictly increasing `addedAt`. */
+/**
+ * Appends pictures whose files exist, with strictly increasing `addedAt`.
+ * `precedingActions` are stored in the same write.
+ */
 export const commitNewPictures =
-    ({ albumId, pictures, failedFiles = [] }) =>
+    ({ albumId, pictures, failedFiles = [], precedingActions = [] }) =>
     (dispatch, getState, { services: { clock } }) => {
         const lastPicture = getState().pictures[albumId]?.at(-1)?.at(-1);
         const lastTime = lastPicture ? Date.parse(lastPicture.addedAt) : 0;
@@ -38,8 +41,9 @@ export const commitNewPictures =
             addedAt: new Date(firstTime + index).toISOString()
         }));
         return dispatch(
-            commitLibraryChange(() =>
-                addPictures({ albumId, pictures: completePictures, failedFiles })
+            commitLibraryChange(
+                () => addPictures({ albumId, pictures: completePictures, failedFiles }),
+                precedingActions
             )
         );
     };

@@ -1,0 +1,86 @@
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
+
+import Button from "@/components/Common/Button";
+import IconButton from "@/components/Common/IconButton";
+import { RADII, SPACING, TOUCH_TARGET } from "@/theme/tokens";
+
+import ColorCodeDialog from "./ColorCodeDialog";
+
+const THUMB_SIZE = 28;
+
+/** Edits one colour. Without `onRemove` the colour cannot be removed. */
+const ColorTool = ({ color, onChange, onRemove, onDone }) => {
+    const pickerRef = useRef(null);
+    // The picker is uncontrolled: `color` lags behind a drag and would pull the thumb back.
+    const [initialColor] = useState(color);
+    const [isEnteringCode, setIsEnteringCode] = useState(false);
+
+    const applyCode = (newColor) => {
+        setIsEnteringCode(false);
+        pickerRef.current.setColor(newColor);
+        onChange(newColor);
+    };
+
+    return (
+        <>
+            <ColorPicker
+                ref={pickerRef}
+                value={initialColor}
+                boundedThumb
+                thumbSize={THUMB_SIZE}
+                sliderThickness={TOUCH_TARGET}
+                colorAnnouncementFormat="hex"
+                onChangeJS={({ hex }) => onChange(hex)}
+                style={styles.picker}
+            >
+                <Panel1
+                    accessibilityLabel="Saturation and brightness"
+                    style={styles.shades}
+                />
+                <HueSlider accessibilityLabel="Hue" style={styles.hues} />
+            </ColorPicker>
+            <View style={styles.actions}>
+                <Button
+                    variant="text"
+                    icon="pencil-outline"
+                    label={color.toUpperCase()}
+                    accessibilityLabel={`Enter a colour code, now ${color.toUpperCase()}`}
+                    onPress={() => setIsEnteringCode(true)}
+                />
+                <View style={styles.spacer} />
+                <IconButton
+                    icon="delete-outline"
+                    label="Remove colour"
+                    disabled={!onRemove}
+                    onPress={onRemove}
+                />
+                <Button variant="secondary" label="Done" onPress={onDone} />
+            </View>
+            {isEnteringCode && (
+                <ColorCodeDialog
+                    initialColor={color}
+                    onSubmit={applyCode}
+                    onDismiss={() => setIsEnteringCode(false)}
+                />
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    picker: { gap: SPACING.sm },
+    shades: { height: 120, borderRadius: RADII.tile },
+    hues: { borderRadius: RADII.tile },
+    actions: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        justifyContent: "flex-end",
+        gap: SPACING.xs
+    },
+    spacer: { flex: 1 }
+});
+
+export default ColorTool;

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { useStore } from "react-redux";
+
+import { useOperation } from "@/hooks/useOperation";
+import { addDesignToAlbum } from "@/operations/designs/addDesign";
+import { showMessage } from "@/state/reducers/sessionReducer";
+import { selectAlbum } from "@/state/selectors/albums";
+
+const MESSAGE_PREFIXES = { added: "Added to", duplicate: "Already in" };
+
+/**
+ * Spread `sheetProps` on an AlbumSheet, which `chooseAlbum(design)` opens. `onSaved` gets
+ * the design once the chosen album holds it.
+ */
+export const useAddToAlbum = (onSaved) => {
+    const store = useStore();
+    const runOperation = useOperation();
+    const [design, setDesign] = useState(null);
+    const [isAdding, setIsAdding] = useState(false);
+
+    const addToAlbum = async (albumId) => {
+        const { name } = selectAlbum(store.getState(), albumId);
+        setDesign(null);
+        setIsAdding(true);
+        const { ok, value } = await runOperation(addDesignToAlbum({ design, albumId }));
+        setIsAdding(false);
+        if (!ok) return;
+        store.dispatch(showMessage(`${MESSAGE_PREFIXES[value]} ${name}`));
+        onSaved?.(design);
+    };
+
+    const sheetProps = {
+        visible: design !== null,
+        onSelect: addToAlbum,
+        onDismiss: () => setDesign(null)
+    };
+
+    return { chooseAlbum: setDesign, isAdding, sheetProps };
+};

@@ -1,0 +1,50 @@
+import { DESIGN_CATALOG } from "@/designs/catalog";
+
+import { getDesignKey } from "./designKey";
+import { encodeDesign } from "./encodeDesign";
+
+const THUMBNAILS_DIRECTORY = "thumbnails";
+const PARTIAL_PATH = `${THUMBNAILS_DIRECTORY}/partial`;
+const MAX_THUMBNAIL_WIDTH = 270;
+const MIN_COLUMN_COUNT = 3;
+
+/** A thumbnail has the screen's aspect ratio, on which a design's composition depends. */
+export const getThumbnailSize = (screenSize) => {
+    const width = Math.min(
+        Math.round(screenSize.width / MIN_COLUMN_COUNT),
+        MAX_THUMBNAIL_WIDTH
+    );
+    return { width, height: Math.round((width * screenSize.height) / screenSize.width) };
+};
+
+/**
+ * Stores one file per catalog design. A name holds every input of the render, including
+ * the app's version, because a release can change a template.
+ */
+export const createThumbnailFiles = ({ files, application }, screenSize) => {
+    const size = getThumbnailSize(screenSize);
+    const prefix = `${application.getVersion()}_${size.width}x${size.height}`;
+
+    const getPath = (design) =>
+        `${THUMBNAILS_DIRECTORY}/${prefix}_${getDesignKey(design)}.jpg`;
+
+    /** Deletes the files that match no catalog design, and resolves to the other paths. */
+    const removeStaleFiles = async () => {
+        const validPaths = new Set(DESIGN_CATALOG.map(getPath));
+        const keptPaths = [];
+        for (const { name } of await files.list(THUMBNAILS_DIRECTORY)) {
+            const path = `${THUMBNAILS_DIRECTORY}/${name}`;
+            if (validPaths.has(path)) keptPaths.push(path);
+            else await files.remove(path);
+        }
+        return keptPaths;
+    };
+
+    // A file gets its name only when complete, so a kill cannot leave a broken entry.
+    const writeFile = async (design) => {
+        await files.writeBytes(PARTIAL_PATH, encodeDesign(design, size, "jpeg"));
+        await files.move(PARTIAL_PATH, getPath(design));
+    };
+
+    return { getPath, removeStaleFiles, writeFile };
+};
