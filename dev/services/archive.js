@@ -26,29 +26,36 @@ export const createArchive = ({ disk, files }) => {
         disk.write(files.resolvePath(targetPath), zipSync(entries, { level: 0 }));
     };
 
-    const unzip = (zipPath, targetDirectory, onProgress) => {
-        const entries = Object.entries(unzipSync(readArchive(zipPath)));
-        entries.forEach(([name, bytes], entryIndex) => {
-            if (name.split("/").includes("..")) {
-                throw new Error(`Found Zip Path Traversal Vulnerability with ${name}`);
+    const extractFiles = (entries, targetDirectory, onProgress) =>
+        Object.entries(entries).forEach(([name, bytes], entryIndex, { length }) => {
+            const path = name.replaceAll("\\", "/");
+            if (path.split("/").includes("..")) {
+                throw new Error(`Entry leaves targetDirectory: name=${name}`);
             }
-            if (!name.endsWith("/")) {
-                disk.write(files.resolvePath(`${targetDirectory}/${name}`), bytes);
+            if (!path.endsWith("/")) {
+                disk.write(files.resolvePath(`${targetDirectory}/${path}`), bytes);
             }
-            onProgress?.((entryIndex + 1) / entries.length);
+            onProgress?.((entryIndex + 1) / length);
         });
+
+    const unzip = (zipPath, targetDirectory, onProgress) =>
+        extractFiles(unzipSync(readArchive(zipPath)), targetDirectory, onProgress);
+
+    const unzipEntry = (zipPath, targetDirectory, entryPath) => {
+        const filter = ({ name }) => name === entryPath;
+        extractFiles(unzipSync(readArchive(zipPath), { filter }), targetDirectory);
     };
 
-    const getUncompressedSize = (zipPath) => {
-        let totalBytes = 0;
+    const listFiles = (zipPath) => {
+        const entries = [];
         unzipSync(readArchive(zipPath), {
-            filter: ({ originalSize }) => {
-                totalBytes += originalSize;
+            filter: ({ name, originalSize }) => {
+                entries.push({ path: name, size: originalSize });
                 return false;
             }
         });
-        return totalBytes;
+        return entries.filter(({ path }) => !/[/\\]$/.test(path));
     };
 
-    return monitorCalls({ zip, unzip, getUncompressedSize }, "zip");
+    return monitorCalls({ zip, unzip, unzipEntry, listFiles }, "zip");
 };

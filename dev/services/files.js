@@ -1,8 +1,10 @@
 import { sumBy } from "es-toolkit";
-import { strFromU8, strToU8 } from "fflate";
 import SparkMD5 from "spark-md5";
 
 import { monitorCalls } from "./callMonitor";
+
+// The phone keeps a byte order mark in the text.
+const textDecoder = new TextDecoder("utf-8", { ignoreBOM: true });
 
 /**
  * Stands in for expo-file-system. `getDisplayUri(uri, entry)` lets the preview show a
@@ -21,8 +23,9 @@ export const createFiles = ({ disk, documentUri, getDisplayUri, onExport }) => {
     const functions = {
         readBytes: (path) => read(path).slice(),
         writeBytes: (path, bytes) => disk.write(resolvePath(path), bytes),
-        readText: (path) => strFromU8(read(path)),
-        writeText: (path, text) => disk.write(resolvePath(path), strToU8(text)),
+        readText: (path) => textDecoder.decode(read(path)),
+        writeText: (path, text) =>
+            disk.write(resolvePath(path), new TextEncoder().encode(text)),
         exists: (path) => findFiles(path).length > 0,
         list: (path) => disk.list(resolvePath(path)),
         getSize: (path) => sumBy(findFiles(path), (uri) => disk.read(uri).length),
@@ -32,6 +35,10 @@ export const createFiles = ({ disk, documentUri, getDisplayUri, onExport }) => {
         getChecksum: (uri) => SparkMD5.ArrayBuffer.hash(disk.read(uri)),
         copyFromUri: (uri, path) => disk.write(resolvePath(path), disk.read(uri)),
         copyToDirectory: (path, directoryUri, fileName) => {
+            // The native module deletes a partial copy.
+            if (read(path).length > disk.getFreeBytes()) {
+                throw new Error(`ENOSPC: no space left on device: fileName=${fileName}`);
+            }
             disk.write(`${directoryUri}/${fileName}`, read(path));
             onExport({ name: fileName, bytes: read(path) });
         }

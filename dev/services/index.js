@@ -34,7 +34,7 @@ export const createStandIns = ({
     const disk = createDisk({ entries: getTable("files"), clock });
     const files = createFiles({ disk, documentUri, getDisplayUri, onExport });
     const directories = createDirectories({ disk, grants });
-    const pickers = createPickers({ disk, directories, dialogs });
+    const pickers = createPickers({ disk, directories, dialogs, getDisplayUri });
     const device = getTable("device");
     const wallpaper = createWallpaper({
         disk,

@@ -1,35 +1,41 @@
 import { monitorCalls } from "./callMonitor";
 
-const CACHE_URI = "file:///cache/";
-
 /**
  * Stands in for the system pickers. Each takes the result queued for it, or else asks
  * `dialogs`, whose functions return null for Cancel.
  */
-export const createPickers = ({ disk, directories, dialogs }) => {
+export const createPickers = ({ disk, directories, dialogs, getDisplayUri }) => {
     const queuedResults = { photos: [], directory: [], backupFile: [], time: [] };
+    const cachedUris = new Set();
     let pendingPhotos = [];
     let fileCount = 0;
 
     const getResult = (kind, ...args) =>
         queuedResults[kind].shift() ?? dialogs[kind]?.(...args) ?? null;
 
+    // The app shows a picked photo straight from its URI, so the preview needs its own.
     const storeFile = (parentUri, { name, bytes }) => {
         fileCount += 1;
-        const uri = `${parentUri}${fileCount}/${name}`;
+        const uri = getDisplayUri(`${parentUri}${fileCount}/${name}`, {
+            bytes: bytes.slice()
+        });
         disk.write(uri, bytes);
         return { uri, name };
     };
 
     /** Copies `{ name, bytes }` photos into the app's cache, as the photo picker does. */
-    const cachePhotos = (photos) => photos.map((photo) => storeFile(CACHE_URI, photo));
+    const cachePhotos = (photos) => {
+        const cachedPhotos = photos.map((photo) => storeFile("file:///cache/", photo));
+        cachedPhotos.forEach(({ uri }) => cachedUris.add(uri));
+        return cachedPhotos;
+    };
 
     const functions = {
         pickPhotos: async () => cachePhotos((await getResult("photos")) ?? []),
         getPendingPhotos: () => pendingPhotos.splice(0),
         releasePhotos: (photos) =>
             photos
-                .filter(({ uri }) => uri.startsWith(CACHE_URI))
+                .filter(({ uri }) => cachedUris.delete(uri))
                 .forEach(({ uri }) => disk.remove(uri)),
         pickDirectory: async () => {
             const directoryName = await getResult("directory");
@@ -50,7 +56,7 @@ export const createPickers = ({ disk, directories, dialogs }) => {
     return {
         ...monitorCalls(functions, "pickPhotos"),
         cachePhotos,
-        getCachedPhotoCount: () => disk.findFiles(CACHE_URI).length,
+        getCachedPhotoCount: () => cachedUris.size,
         queuePhotos: (photos) => queuedResults.photos.push(photos),
         queueDirectory: (directoryName) => queuedResults.directory.push(directoryName),
         queueBackupFile: (file) => queuedResults.backupFile.push(file),

@@ -32,7 +32,8 @@ export const savePictureCrop = ({ pictureId, screen, crop }) =>
         }))
     );
 
-const createDiscardAction = (state, albumId, pictures) => {
+/** Returns the action that drops `pictures` and every reference to them. */
+export const createDiscardAction = (state, albumId, pictures) => {
     const pictureIds = new Set(pictures.map(({ id }) => id));
     const queueUpdates = SCREENS.flatMap((screen) => {
         const queue = selectQueue(state, screen, albumId);

@@ -19,7 +19,7 @@ const IO_FUNCTION_NAMES = {
         "copyToDirectory"
     ],
     images: ["decode"],
-    archive: ["zip", "unzip", "getUncompressedSize"],
+    archive: ["zip", "unzip", "unzipEntry", "listFiles"],
     wallpaper: ["setWallpaper"]
 };
 

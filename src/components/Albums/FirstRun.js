@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 
+import RestoreButton from "@/components/Backup/RestoreButton";
 import Button from "@/components/Common/Button";
 import EmptyState from "@/components/Common/EmptyState";
 
@@ -14,6 +15,7 @@ const FirstRun = () => {
             message="Put a few pictures in an album and they take turns. Everything stays on your phone."
         >
             <Button label="Create album" onPress={() => router.navigate("/albums/new")} />
+            <RestoreButton />
         </EmptyState>
     );
 };

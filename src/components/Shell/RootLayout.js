@@ -2,6 +2,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 
+import RestoreProvider from "@/components/Backup/RestoreProvider";
 import { useAppLifecycle } from "@/hooks/useAppLifecycle";
 import { useAppFonts } from "@/theme/useAppFonts";
 
@@ -29,10 +30,10 @@ const RootLayout = () => {
     if (!areFontsReady) return <LoadingScreen />;
 
     return (
-        <>
+        <RestoreProvider>
             <Content />
             <MessageBar />
-        </>
+        </RestoreProvider>
     );
 };
 

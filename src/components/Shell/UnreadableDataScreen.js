@@ -1,5 +1,6 @@
 import { useDispatch } from "react-redux";
 
+import RestoreButton from "@/components/Backup/RestoreButton";
 import Button from "@/components/Common/Button";
 import { openApp } from "@/operations/lifecycle";
 
@@ -14,6 +15,7 @@ const UnreadableDataScreen = () => {
             message="Nothing has been changed or deleted. Try again, or restore a backup."
         >
             <Button label="Retry" onPress={() => dispatch(openApp())} />
+            <RestoreButton />
         </ErrorScreen>
     );
 };
