@@ -33,3 +33,16 @@ export const lerpPoint = (start, end, ratio) => [
     lerp(start[0], end[0], ratio),
     lerp(start[1], end[1], ratio)
 ];
+
+/** Bends `ratio` (clamped to 0..1) towards 0 for `bias` 0 and towards 1 for `bias` 1. */
+export const applyBias = (ratio, bias) => clampUnit(ratio) ** lerp(2.2, 0.8, bias);
+
+/** Rotates `point` around `center` by `angle` radians. */
+export const rotatePoint = ([x, y], [centerX, centerY], angle) => {
+    const cosine = Math.cos(angle);
+    const sine = Math.sin(angle);
+    return [
+        centerX + (x - centerX) * cosine - (y - centerY) * sine,
+        centerY + (x - centerX) * sine + (y - centerY) * cosine
+    ];
+};

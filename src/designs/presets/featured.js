@@ -2,4 +2,4 @@
 export const FEATURED_NAMES = ["Dunes"];
 
 /** The designs of the album that "Start with designs" creates. */
-export const STARTER_NAMES = ["Dunes", "Afterglow", "Blue Hills", "Newsprint"];
+export const STARTER_NAMES = ["Dunes", "Afterglow", "Blue Hills"];

@@ -1,4 +1,4 @@
-import { mixColors, shadeColor } from "../../drawing/color";
+import { shadeColor } from "../../drawing/color";
 import { createLinearGradient } from "../../drawing/gradient";
 import {
     createArea,
@@ -12,15 +12,15 @@ import { lerp, sampleRange } from "../../drawing/math";
 /** Hills under a low sun. Size: hill and sun size. Weight: hill height. */
 export const drawDunes = (scene) => {
     const { painter, palette, random, getNoise, width, height, size, weight } = scene;
-    const layerCount = Math.round(lerp(9, 5, size));
-    const wavelength = lerp(700, 1400, size);
+    const layerCount = Math.round(lerp(8, 4, size));
+    const wavelength = lerp(750, 1300, size);
     const horizonY = height * 0.48;
     const sunX = width * (0.5 + random.getSign() * random.getNumber(0.12, 0.24));
 
     const ridges = sampleRange(layerCount, (depth, index) =>
         sampleRange(24, (ratio) => {
             const x = ratio * width;
-            const amplitude = lerp(40, 170, weight) * lerp(0.7, 1.2, depth);
+            const amplitude = lerp(70, 210, weight) * lerp(0.7, 1.2, depth);
             const baseY = lerp(horizonY, height * 0.92, depth ** 1.2);
             return [x, baseY + amplitude * getNoise(x / wavelength, index * 3.7)];
         })
@@ -29,7 +29,7 @@ export const drawDunes = (scene) => {
     const skyColors = sampleRange(8, (ratio) => palette.getTone(lerp(0.42, 1, ratio)));
     const sky = createLinearGradient([0, 0], [0, horizonY], skyColors);
     painter.fillPath(createArea(offsetPoints(ridges[0], 0, 10), 0), sky);
-    const sunColor = shadeColor(palette.getTone(1), 0.55);
+    const sunColor = shadeColor(palette.getTone(1), 0.6);
     painter.fillCircle(
         sunX,
         horizonY - lerp(110, 190, size),
@@ -38,14 +38,14 @@ export const drawDunes = (scene) => {
     );
 
     ridges.forEach((ridge, index) => {
-        const tone = lerp(0.76, 0.04, index / (layerCount - 1));
+        const tone = lerp(0.7, 0.02, index / (layerCount - 1));
         const crestColor = palette.getTone(tone);
-        const baseColor = mixColors(crestColor, palette.getTone(tone - 0.16), 0.7);
+        const baseColor = palette.getTone(tone + 0.09);
         // A layer ends just under the next one, so that each pixel is shaded about once.
         const nextRidge = ridges[index + 1] ?? offsetPoints(ridge, 0, height);
         const lowerEdge = nextRidge.map(([x, y], pointIndex) => [
             x,
-            Math.max(y, ridge[pointIndex][1]) + 10
+            Math.max(y, ridge[pointIndex][1]) + 20
         ]);
         const bottomY = Math.min(getBottom(lowerEdge), height);
         painter.fillPath(

@@ -1,0 +1,38 @@
+import { TAU } from "./math";
+
+/**
+ * Returns the points that a turtle visits with steps of 1, centered on their mean. "A" and
+ * "B" step forward, "+" and "-" turn by 1/`directionCount` of a turn, others only rewrite.
+ */
+export const traceLSystem = ({ axiom, rules, depth, directionCount }) => {
+    let symbols = axiom;
+    for (let level = 0; level < depth; level++) {
+        symbols = symbols.replace(/[A-Z]/g, (symbol) => rules[symbol] ?? symbol);
+    }
+
+    const points = [[0, 0]];
+    let angle = 0;
+    for (const symbol of symbols) {
+        if (symbol === "+") angle += TAU / directionCount;
+        if (symbol === "-") angle -= TAU / directionCount;
+        if (symbol === "A" || symbol === "B") {
+            const [x, y] = points[points.length - 1];
+            points.push([x + Math.cos(angle), y + Math.sin(angle)]);
+        }
+    }
+
+    const [meanX, meanY] = [0, 1].map(
+        (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length
+    );
+    return points.map(([x, y]) => [x - meanX, y - meanY]);
+};
+
+/** Scales and rotates `points` around the origin, then moves the origin to (x, y). */
+export const transformPoints = (points, { x, y, scale, rotation = 0 }) => {
+    const cosine = Math.cos(rotation) * scale;
+    const sine = Math.sin(rotation) * scale;
+    return points.map((point) => [
+        x + point[0] * cosine - point[1] * sine,
+        y + point[0] * sine + point[1] * cosine
+    ]);
+};
