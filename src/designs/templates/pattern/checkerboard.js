@@ -1,0 +1,54 @@
+import { fillGlowBackdrop } from "../../drawing/backdrop";
+import { createRotatedGrid, getRectPoints } from "../../drawing/geometry";
+import { createRadialGradient } from "../../drawing/gradient";
+import {
+    getFalloff,
+    getPolarPoint,
+    lerp,
+    lerpPoint,
+    sampleRange
+} from "../../drawing/math";
+import { closePath, createSpline, joinPaths } from "../../drawing/path";
+import { pickFocus } from "../../drawing/toneField";
+
+const EDGE_RATIOS = [0, 0.25, 0.5, 0.75];
+
+/** A checkerboard stirred into a vortex. Size: square size. Weight: amount of twist. */
+export const drawCheckerboard = (scene) => {
+    const { painter, palette, random, size, weight } = scene;
+    const cellWidth = lerp(75, 200, size);
+    const [focusX, focusY] = pickFocus(scene, 0.15);
+    const twist = random.getSign() * lerp(0.6, 2.6, weight);
+
+    const warpPoint = ([x, y]) => {
+        const distance = Math.hypot(x - focusX, y - focusY);
+        const angle =
+            Math.atan2(y - focusY, x - focusX) + twist * getFalloff(distance, 620);
+        const pinch = 1 - 0.55 * getFalloff(distance, 420);
+        return getPolarPoint(focusX, focusY, distance * pinch, angle);
+    };
+
+    const createSquare = ({ x, y }) => {
+        const half = cellWidth / 2;
+        const corners = getRectPoints(x - half, y - half, cellWidth, cellWidth);
+        const edges = corners.map((corner, index) => {
+            const nextCorner = corners[(index + 1) % 4];
+            const points = EDGE_RATIOS.map((ratio) =>
+                lerpPoint(corner, nextCorner, ratio)
+            );
+            return createSpline([...points, nextCorner].map(warpPoint));
+        });
+        return closePath(joinPaths(...edges));
+    };
+
+    const squares = createRotatedGrid(scene, { cellWidth, rotation: 0, margin: 330 })
+        .filter(({ column, row }) => (column + row) % 2 === 0)
+        .flatMap(createSquare);
+    const colors = sampleRange(12, (ratio) =>
+        palette.getColor(lerp(0.07, 1, (1 - ratio) ** 1.7))
+    );
+
+    const glowColor = palette.getColor(0.22);
+    fillGlowBackdrop(scene, { x: focusX, y: focusY, radius: 900, color: glowColor });
+    painter.fillPath(squares, createRadialGradient([focusX, focusY], 1250, colors));
+};

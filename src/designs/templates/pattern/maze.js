@@ -1,0 +1,93 @@
+import { minBy } from "es-toolkit";
+
+import { fillGlowBackdrop } from "../../drawing/backdrop";
+import {
+    createRotatedGrid,
+    getRectPoints,
+    transformPoints
+} from "../../drawing/geometry";
+import { getFalloff, lerp } from "../../drawing/math";
+import { createPolygon } from "../../drawing/path";
+import { fillRaisedTiles } from "../../drawing/tiles";
+import { createGlowField, pickFocus } from "../../drawing/toneField";
+
+const DIRECTIONS = [
+    [1, 0],
+    [0, 1],
+    [-1, 0],
+    [0, -1]
+];
+
+const getCellKey = (column, row) => column * 1000 + row;
+
+/** Returns a spanning tree of `cells` as `{ cell, parent, distance }`, rooted at `start`. */
+const carvePassages = (random, cells, start) => {
+    const unvisited = new Map(
+        cells.map((cell) => [getCellKey(cell.column, cell.row), cell])
+    );
+    const passages = [];
+    const active = [{ cell: start, distance: 0 }];
+    unvisited.delete(getCellKey(start.column, start.row));
+
+    while (active.length > 0) {
+        // The newest cell extends a corridor and the oldest starts a branch.
+        const index = random.getBoolean(0.8) ? active.length - 1 : 0;
+        const { cell: parent, distance } = active[index];
+        const keys = DIRECTIONS.map((step) =>
+            getCellKey(parent.column + step[0], parent.row + step[1])
+        ).filter((key) => unvisited.has(key));
+        if (keys.length === 0) {
+            active.splice(index, 1);
+            continue;
+        }
+        const key = random.pickItem(keys);
+        const passage = { cell: unvisited.get(key), parent, distance: distance + 1 };
+        unvisited.delete(key);
+        passages.push(passage);
+        active.push(passage);
+    }
+    return passages;
+};
+
+/** A maze that fills with light from one cell. Size: cell size. Weight: corridor width. */
+export const drawMaze = (scene) => {
+    const { palette, size, weight } = scene;
+    const cellWidth = lerp(62, 150, size);
+    const corridorWidth = cellWidth * lerp(0.25, 0.68, weight);
+    const [focusX, focusY] = pickFocus(scene);
+    const getGlow = createGlowField([focusX, focusY], 800);
+    const cells = createRotatedGrid(scene, {
+        cellWidth,
+        rotation: Math.PI / 4,
+        margin: cellWidth
+    });
+    const start = minBy(cells, ({ x, y }) => Math.hypot(x - focusX, y - focusY));
+    const half = corridorWidth / 2;
+    const corridor = getRectPoints(
+        -half,
+        -half,
+        cellWidth + corridorWidth,
+        corridorWidth
+    );
+
+    const tiles = carvePassages(scene.random, cells, start).map(
+        ({ cell, parent, distance }) => {
+            const rotation = Math.atan2(cell.y - parent.y, cell.x - parent.x);
+            const reach = getFalloff(distance * cellWidth, 1700);
+            return {
+                path: createPolygon(
+                    transformPoints(corridor, { x: parent.x, y: parent.y, rotation })
+                ),
+                tone: 0.08 + 0.92 * getGlow(cell.x, cell.y) * lerp(0.4, 1, reach)
+            };
+        }
+    );
+
+    fillGlowBackdrop(scene, {
+        x: focusX,
+        y: focusY,
+        radius: 1000,
+        color: palette.getColor(0.18)
+    });
+    fillRaisedTiles(scene, tiles, corridorWidth * 0.22);
+};
