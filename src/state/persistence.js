@@ -1,10 +1,15 @@
 import { Mutex } from "async-mutex";
-import { isEqual } from "es-toolkit";
 
 import { UserFacingError, logError } from "@/utils/errors";
 
 import { replaceStoredState } from "./actions";
-import { readStoredState, selectStoredState, splitIntoRecords } from "./records";
+import {
+    getStorageKeys,
+    hasDroppedChunks,
+    readStoredState,
+    selectStoredState,
+    serializeChanges
+} from "./records";
 import { changeSession, showMessage } from "./reducers/sessionReducer";
 
 class SaveError extends UserFacingError {
@@ -24,28 +29,25 @@ export const createPersistence = (storage, getStore) => {
 
     // Null until a read succeeds, which keeps unreadable data from being overwritten.
     let savedState = null;
-    let savedRecords = new Map();
+    // What storage holds: `savedState`, except that a fresh install holds nothing.
+    let writtenState = null;
     let hydration = null;
     let queuedSave = null;
 
     const deleteUnusedKeys = async () => {
-        const unusedKeys = (await storage.getKeys()).filter(
-            (key) => !savedRecords.has(key)
-        );
+        const usedKeys = new Set(getStorageKeys(savedState));
+        const unusedKeys = (await storage.getKeys()).filter((key) => !usedKeys.has(key));
         if (unusedKeys.length > 0) await storage.remove(unusedKeys);
     };
 
     const write = async (storedState) => {
-        const records = splitIntoRecords(storedState);
-        const changedEntries = [...records]
-            .filter(([key, value]) => !isEqual(value, savedRecords.get(key)))
-            .map(([key, value]) => [key, JSON.stringify(value)]);
-        if (changedEntries.length > 0)
-            await storage.set(Object.fromEntries(changedEntries));
+        const texts = serializeChanges(storedState, writtenState);
+        if (Object.keys(texts).length > 0) await storage.set(texts);
 
-        const hasUnusedKeys = [...savedRecords.keys()].some((key) => !records.has(key));
+        const hasUnusedKeys =
+            !writtenState || hasDroppedChunks(storedState, writtenState);
         savedState = storedState;
-        savedRecords = records;
+        writtenState = storedState;
         if (hasUnusedKeys) await deleteUnusedKeys().catch(logError);
     };
 
@@ -66,11 +68,8 @@ export const createPersistence = (storage, getStore) => {
     const read = async () => {
         dispatch(changeSession({ hydration: "loading" }));
         try {
-            const storedState = await readStoredState(storage);
-            if (storedState) {
-                savedRecords = splitIntoRecords(storedState);
-                dispatch(replaceStoredState(storedState));
-            }
+            writtenState = await readStoredState(storage);
+            if (writtenState) dispatch(replaceStoredState(writtenState));
             savedState = getStoredState();
             dispatch(changeSession({ hydration: "ready" }));
             return true;

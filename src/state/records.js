@@ -1,4 +1,4 @@
-import { mapValues, pick, range } from "es-toolkit";
+import { isEqual, mapValues, pick, range } from "es-toolkit";
 
 // Maps the stored slices to storage keys and back; see docs/data-formats.md.
 
@@ -14,20 +14,64 @@ const getChunkKey = (slice, listKey, index) => `${slice}/${listKey}/${index}`;
 export const selectStoredState = (state) =>
     pick(state, [...WHOLE_SLICES, ...CHUNKED_SLICES]);
 
-/** Returns a Map from storage key to the value, not yet serialized, stored under it. */
-export const splitIntoRecords = (storedState) => {
-    const records = new Map(WHOLE_SLICES.map((slice) => [slice, storedState[slice]]));
-    const chunkCounts = {};
+const getChunkCounts = (storedState) =>
+    mapValues(pick(storedState, CHUNKED_SLICES), (lists) =>
+        mapValues(lists, (chunks) => chunks.length)
+    );
+
+const getChunkKeys = (chunkCounts, slice) =>
+    mapValues(chunkCounts[slice], (chunkCount, listKey) =>
+        range(chunkCount).map((index) => getChunkKey(slice, listKey, index))
+    );
+
+const getAllChunkKeys = (chunkCounts) =>
+    CHUNKED_SLICES.flatMap((slice) =>
+        Object.values(getChunkKeys(chunkCounts, slice)).flat()
+    );
+
+const getRootRecords = (storedState) => ({
+    ...pick(storedState, WHOLE_SLICES),
+    schemaVersion: SCHEMA_VERSION,
+    chunkCounts: getChunkCounts(storedState)
+});
+
+/** Returns every key under which `storedState` is stored. */
+export const getStorageKeys = (storedState) => [
+    ...ROOT_KEYS,
+    ...getAllChunkKeys(getChunkCounts(storedState))
+];
+
+/**
+ * Returns { [key]: JSON text } for the values of `storedState` that differ from those of
+ * `writtenState`, which is null when storage holds nothing usable.
+ */
+export const serializeChanges = (storedState, writtenState) => {
+    const texts = {};
+    const writtenRecords = writtenState ? getRootRecords(writtenState) : {};
+    for (const [key, value] of Object.entries(getRootRecords(storedState))) {
+        if (!isEqual(value, writtenRecords[key])) texts[key] = JSON.stringify(value);
+    }
     for (const slice of CHUNKED_SLICES) {
-        chunkCounts[slice] = mapValues(storedState[slice], (chunks) => chunks.length);
         for (const [listKey, chunks] of Object.entries(storedState[slice])) {
+            const writtenChunks = writtenState?.[slice][listKey] ?? [];
+            if (chunks === writtenChunks) continue;
             chunks.forEach((chunk, index) => {
-                records.set(getChunkKey(slice, listKey, index), chunk);
+                if (chunk === writtenChunks[index]) return;
+                texts[getChunkKey(slice, listKey, index)] = JSON.stringify(chunk);
             });
         }
     }
-    return records.set("schemaVersion", SCHEMA_VERSION).set("chunkCounts", chunkCounts);
+    return texts;
 };
+
+/** Returns whether `storedState` no longer needs a chunk that `writtenState` has. */
+export const hasDroppedChunks = (storedState, writtenState) =>
+    CHUNKED_SLICES.some((slice) =>
+        Object.entries(writtenState[slice]).some(
+            ([listKey, chunks]) =>
+                chunks.length > (storedState[slice][listKey]?.length ?? 0)
+        )
+    );
 
 const parseRecord = (texts, key) => {
     const value = JSON.parse(texts[key] ?? null);
@@ -46,20 +90,14 @@ export const readStoredState = async (storage) => {
     }
 
     const chunkCounts = parseRecord(rootTexts, "chunkCounts");
-    const getListKeys = (slice) =>
-        mapValues(chunkCounts[slice], (chunkCount, listKey) =>
-            range(chunkCount).map((index) => getChunkKey(slice, listKey, index))
-        );
-    const chunkKeys = CHUNKED_SLICES.flatMap((slice) =>
-        Object.values(getListKeys(slice)).flat()
-    );
+    const chunkKeys = getAllChunkKeys(chunkCounts);
     const chunkTexts = chunkKeys.length > 0 ? await storage.get(chunkKeys) : {};
 
     return Object.fromEntries([
         ...WHOLE_SLICES.map((slice) => [slice, parseRecord(rootTexts, slice)]),
         ...CHUNKED_SLICES.map((slice) => [
             slice,
-            mapValues(getListKeys(slice), (keys) =>
+            mapValues(getChunkKeys(chunkCounts, slice), (keys) =>
                 keys.map((key) => parseRecord(chunkTexts, key))
             )
         ])

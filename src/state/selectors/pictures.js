@@ -1,3 +1,4 @@
+import { createSelector } from "@reduxjs/toolkit";
 import { memoize, sumBy } from "es-toolkit";
 
 import { NO_CHUNKS, countRecords, flattenChunks } from "../chunks";
@@ -23,8 +24,10 @@ export const selectPictureCount = (state, albumId) =>
 export const selectStarredCount = (state, albumId) =>
     sumBy(selectChunks(state, albumId), (chunk) => getStarredPictures(chunk).length);
 
-export const selectTotalPictureCount = (state) =>
-    sumBy(Object.values(state.pictures), countRecords);
+export const selectTotalPictureCount = createSelector(
+    [(state) => state.pictures],
+    (pictures) => sumBy(Object.values(pictures), countRecords)
+);
 
 export const selectAllPictures = (state) =>
     Object.values(state.pictures).flatMap(flattenChunks);
