@@ -1,6 +1,6 @@
 import { createGrid } from "./grid";
-import { TAU } from "./math";
-import { closePath, createArc } from "./path";
+import { TAU, lerpPoint } from "./math";
+import { closePath, createArc, createSpline, joinPaths } from "./path";
 
 export const QUARTER_TURN = Math.PI / 2;
 
@@ -44,6 +44,19 @@ export const insetPolygon = (points, distance) => {
 };
 
 export const createCircle = (x, y, radius) => closePath(createArc(x, y, radius, 0, TAU));
+
+/** Returns the polygon `points` with its edges bent into curves by `warpPoint(point)`. */
+export const createWarpedPolygon = (points, warpPoint) => {
+    const corners = points.map(warpPoint);
+    const edges = points.map((point, index) => {
+        const nextIndex = (index + 1) % points.length;
+        const controls = [0.25, 0.75].map((ratio) =>
+            warpPoint(lerpPoint(point, points[nextIndex], ratio))
+        );
+        return createSpline([corners[index], ...controls, corners[nextIndex]]);
+    });
+    return closePath(joinPaths(...edges));
+};
 
 /** Returns whether (x, y) is within `margin` units of the canvas. */
 export const isNearCanvas = ({ width, height }, x, y, margin) =>

@@ -8,10 +8,20 @@ const LIGHT_ANGLE = -2.1;
  * Both ends are tinted by the palette, because plain black and white turn colors gray.
  */
 export const createLighting = (palette) => {
-    const shadowColor = shadeColor(palette.getTone(0), palette.isDark ? -0.6 : -0.1);
+    const tint = shadeColor(palette.getTone(0.35), palette.isDark ? -0.5 : -0.3);
     const highlightColor = shadeColor(palette.getTone(1), 0.4);
+    const getShadowColor = (color) => [
+        color[0] * tint[0],
+        color[1] * tint[1],
+        color[2] * tint[2],
+        1
+    ];
     return (color, light) =>
-        mixColors(color, light < 0 ? shadowColor : highlightColor, Math.abs(light));
+        mixColors(
+            color,
+            light < 0 ? getShadowColor(color) : highlightColor,
+            Math.abs(light)
+        );
 };
 
 /** Returns the light in -1..1 on a face that slopes down towards `angle` radians. */

@@ -9,6 +9,7 @@ import { createPaintCache } from "./paintCache";
  *
  * `fill` is a color or a gradient. `options.blur` is a Gaussian sigma in design units, and
  * `options.isSharp` gives a stroke butt caps and miter joins instead of round ones.
+ * `options.isAliased` skips antialiasing, which is most of the cost of a solid shape.
  */
 export const createPainter = (canvas, { width, height }) => {
     const { getPaint, dispose } = createPaintCache();
@@ -27,10 +28,10 @@ export const createPainter = (canvas, { width, height }) => {
     return {
         fillBackground: (fill) => canvas.drawPaint(getPaint(fill)),
 
-        fillRect: (x, y, rectWidth, rectHeight, fill) =>
+        fillRect: (x, y, rectWidth, rectHeight, fill, options) =>
             canvas.drawRect(
                 { x, y, width: rectWidth, height: rectHeight },
-                getPaint(fill)
+                getPaint(fill, options)
             ),
 
         fillCircle: (x, y, radius, fill, options) =>
@@ -60,11 +61,14 @@ export const createPainter = (canvas, { width, height }) => {
             ),
 
         /** Runs `draw` with the origin at (x, y), rotated by `rotation` radians and scaled. */
-        withTransform: ({ x = 0, y = 0, rotation = 0, scale = 1 }, draw) => {
+        withTransform: (
+            { x = 0, y = 0, rotation = 0, scale = 1, scaleY = scale },
+            draw
+        ) => {
             canvas.save();
             canvas.translate(x, y);
             if (rotation !== 0) canvas.rotate((rotation * 180) / Math.PI, 0, 0);
-            if (scale !== 1) canvas.scale(scale, scale);
+            if (scale !== 1 || scaleY !== 1) canvas.scale(scale, scaleY);
             draw();
             canvas.restore();
         },

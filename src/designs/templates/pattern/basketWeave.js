@@ -1,9 +1,10 @@
 import { range } from "es-toolkit";
 
+import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { createRotatedGrid, getRectPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
-import { getPolarPoint, lerp, sampleRange } from "../../drawing/math";
+import { getPolarPoint, lerp, sampleRange, smoothstep } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 
@@ -22,6 +23,10 @@ export const drawBasketWeave = (scene) => {
         return createPolygon(getRectPoints(-0.5, top, 1, strandWidth));
     });
 
+    // The gaps show the shade behind the strands.
+    fillVerticalBackdrop(scene, (ratio) =>
+        applyLight(palette.background, -0.7 * smoothstep(0.1, 0.6, ratio))
+    );
     const cells = createRotatedGrid(scene, {
         cellWidth,
         rotation,

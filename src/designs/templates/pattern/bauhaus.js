@@ -8,7 +8,7 @@ import {
 import { createLinearGradient } from "../../drawing/gradient";
 import { createGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
-import { getPolarPoint, lerp, smoothstep } from "../../drawing/math";
+import { getPolarPoint, lerp } from "../../drawing/math";
 import {
     closePath,
     createArc,
@@ -58,10 +58,10 @@ const MOTIFS = [
 
 /** Tiles of circles and quadrants. Size: tile size. Weight: size of the details. */
 export const drawBauhaus = (scene) => {
-    const { painter, palette, random, height, size, weight } = scene;
+    const { painter, palette, random, width, height, size, weight } = scene;
     const cellWidth = lerp(165, 400, size);
     const applyLight = createLighting(palette);
-    const mutedColor = mixColors(palette.background, palette.accents[0], 0.1);
+    const slope = random.getSign() * random.getNumber(0.35, 0.6);
     const motifs = MOTIFS.map((createMotif) => createMotif(lerp(0.25, 0.7, weight)));
     const pickOtherColor = (...usedColors) =>
         random.pickItem(
@@ -72,11 +72,14 @@ export const drawBauhaus = (scene) => {
 
     for (const { x, y } of createGrid(scene, { cellWidth })) {
         if (!isNearCanvas(scene, x, y, cellWidth / 2)) continue;
-        const presence = smoothstep(0.3, 0.5, y / height + random.getNumber(-0.05, 0.05));
-        const tileColor = random.getBoolean(0.3) ? palette.background : pickOtherColor();
+        // Tiles turn vivid below a stepped diagonal, along which only their motifs are filled.
+        const depth = y - height * 0.42 + slope * (x - width / 2);
+        const isVivid = depth > 0;
+        const isFilled = depth > cellWidth && random.getBoolean(0.8);
+        const tileColor = isFilled ? pickOtherColor() : palette.background;
         const mainColor = pickOtherColor(tileColor);
         const colors = [tileColor, mainColor, pickOtherColor(tileColor, mainColor)].map(
-            (color) => mixColors(mutedColor, color, lerp(0.09, 1, presence ** 2))
+            (color) => (isVivid ? color : mixColors(palette.background, color, 0.07))
         );
         const [mainPath, detailPath] = random.pickItem(motifs);
         const rotation = random.getInteger(0, 3) * QUARTER_TURN;
@@ -86,10 +89,10 @@ export const drawBauhaus = (scene) => {
         const shading = [0.1, -0.14].map((light) => applyLight(colors[1], light));
 
         painter.withTransform({ x, y, rotation, scale: cellWidth / 2 + 0.5 }, () => {
-            painter.fillRect(-1, -1, 2, 2, colors[0]);
+            if (isFilled) painter.fillRect(-1, -1, 2, 2, colors[0]);
             painter.fillPath(
                 mainPath,
-                presence > 0.5 ? createLinearGradient(...axis, shading) : colors[1]
+                isVivid ? createLinearGradient(...axis, shading) : colors[1]
             );
             painter.fillPath(detailPath, colors[2]);
         });

@@ -1,27 +1,47 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { shadeColor, withAlpha } from "../../drawing/color";
-import { getRectPoints, insetPolygon, isNearCanvas } from "../../drawing/geometry";
-import { createRadialGradient } from "../../drawing/gradient";
+import { shadeColor } from "../../drawing/color";
+import {
+    QUARTER_TURN,
+    createCircle,
+    getRectPoints,
+    insetPolygon,
+    isNearCanvas
+} from "../../drawing/geometry";
 import { createGrid } from "../../drawing/grid";
-import { clampUnit, lerp, sampleRange } from "../../drawing/math";
-import { createPolygon } from "../../drawing/path";
+import { lerp } from "../../drawing/math";
+import {
+    createPolygon,
+    createRoundedPolygon,
+    getPolygonPoints
+} from "../../drawing/path";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { pickFocus } from "../../drawing/toneField";
 
-const NEON_RADIUS = 270;
+const SIGN_RADIUS = 300;
 
-/** A brick wall lit by a neon ring. Size: brick size. Weight: mortar and tube width. */
+/** Returns the outline of a ring, a triangle or a diamond. */
+const createSign = (random, x, y) => {
+    const sideCount = random.pickItem([0, 3, 4]);
+    if (sideCount === 0) return createCircle(x, y, SIGN_RADIUS);
+    const corners = getPolygonPoints(x, y, SIGN_RADIUS * 1.3, sideCount, -QUARTER_TURN);
+    return createRoundedPolygon(corners, 0.14);
+};
+
+/** A brick wall lit by a neon sign. Size: brick size. Weight: mortar and tube width. */
 export const drawBricks = (scene) => {
     const { painter, palette, random, size, weight } = scene;
     const cellWidth = lerp(130, 300, size);
     const cellHeight = cellWidth * 0.4;
-    const mortarWidth = cellHeight * lerp(0.1, 0.26, weight);
-    const [ringX, ringY] = pickFocus(scene, 0.08);
+    const mortarWidth = cellHeight * lerp(0.08, 0.24, weight);
+    const [signX, signY] = pickFocus(scene, 0.06);
+    const sign = createSign(random, signX, signY);
 
     const tiles = createGrid(scene, { cellWidth, cellHeight, rowOffset: 0.5 })
         .filter(({ x, y }) => isNearCanvas(scene, x, y, cellWidth / 2))
         .map(({ x, y }) => {
-            const distance = Math.abs(Math.hypot(x - ringX, y - ringY) - NEON_RADIUS);
+            const distance = Math.abs(
+                Math.hypot(x - signX, y - signY) - SIGN_RADIUS * 0.8
+            );
             const glow = Math.exp(-distance / 380);
             const outline = getRectPoints(
                 x - cellWidth / 2,
@@ -34,30 +54,20 @@ export const drawBricks = (scene) => {
                     (value) => value + cellHeight * random.getNumber(-0.025, 0.025)
                 )
             );
-            const tone = (0.05 + 0.5 * glow) * random.getNumber(0.75, 1.15);
+            const tone = (0.05 + 0.42 * glow) * random.getNumber(0.75, 1.15);
             return { path: createPolygon(corners), tone };
         });
 
-    const mortarColor = palette.getColor(0.16);
-    fillGlowBackdrop(scene, { x: ringX, y: ringY, radius: 900, color: mortarColor });
+    fillGlowBackdrop(scene, {
+        x: signX,
+        y: signY,
+        radius: 900,
+        color: palette.getColor(0.16)
+    });
     fillRaisedTiles(scene, tiles, cellHeight * 0.07);
 
-    const haloWidth = 170;
-    const haloColors = sampleRange(24, (ratio) => {
-        const distance = Math.abs(ratio * (NEON_RADIUS + haloWidth) - NEON_RADIUS);
-        return withAlpha(
-            palette.getColor(0.78),
-            0.7 * clampUnit(1 - distance / haloWidth) ** 2.5
-        );
-    });
-    const halo = createRadialGradient(
-        [ringX, ringY],
-        NEON_RADIUS + haloWidth,
-        haloColors
-    );
-    const tubeWidth = lerp(12, 28, weight);
-    painter.strokeCircle(ringX, ringY, NEON_RADIUS, halo, haloWidth * 2);
-    painter.strokeCircle(ringX, ringY, NEON_RADIUS, palette.getColor(0.9), tubeWidth);
-    const coreColor = shadeColor(palette.getTone(1), 0.7);
-    painter.strokeCircle(ringX, ringY, NEON_RADIUS, coreColor, tubeWidth * 0.5);
+    const tubeWidth = lerp(14, 30, weight);
+    painter.strokePath(sign, palette.getColor(0.76), tubeWidth * 2.4, { blur: 30 });
+    painter.strokePath(sign, palette.getColor(0.88), tubeWidth);
+    painter.strokePath(sign, shadeColor(palette.getTone(1), 0.7), tubeWidth * 0.5);
 };

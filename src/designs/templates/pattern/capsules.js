@@ -45,7 +45,7 @@ export const drawCapsules = (scene) => {
             const fill =
                 length < laneWidth ? colors[0] : createLinearGradient(head, tail, colors);
             painter.strokePath(createPolyline([head, tail]), fill, strokeWidth);
-            if (length > laneWidth && random.getBoolean(presence * 0.4)) {
+            if (length > laneWidth && tone > 0.6 && random.getBoolean(0.4)) {
                 painter.fillCircle(
                     ...head,
                     strokeWidth * 0.3,

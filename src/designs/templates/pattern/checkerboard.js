@@ -1,17 +1,12 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { createRotatedGrid, getRectPoints } from "../../drawing/geometry";
-import { createRadialGradient } from "../../drawing/gradient";
 import {
-    getFalloff,
-    getPolarPoint,
-    lerp,
-    lerpPoint,
-    sampleRange
-} from "../../drawing/math";
-import { closePath, createSpline, joinPaths } from "../../drawing/path";
+    createRotatedGrid,
+    createWarpedPolygon,
+    getRectPoints
+} from "../../drawing/geometry";
+import { createRadialGradient } from "../../drawing/gradient";
+import { getFalloff, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
 import { pickFocus } from "../../drawing/toneField";
-
-const EDGE_RATIOS = [0, 0.25, 0.5, 0.75];
 
 /** A checkerboard stirred into a vortex. Size: square size. Weight: amount of twist. */
 export const drawCheckerboard = (scene) => {
@@ -31,14 +26,7 @@ export const drawCheckerboard = (scene) => {
     const createSquare = ({ x, y }) => {
         const half = cellWidth / 2;
         const corners = getRectPoints(x - half, y - half, cellWidth, cellWidth);
-        const edges = corners.map((corner, index) => {
-            const nextCorner = corners[(index + 1) % 4];
-            const points = EDGE_RATIOS.map((ratio) =>
-                lerpPoint(corner, nextCorner, ratio)
-            );
-            return createSpline([...points, nextCorner].map(warpPoint));
-        });
-        return closePath(joinPaths(...edges));
+        return createWarpedPolygon(corners, warpPoint);
     };
 
     const squares = createRotatedGrid(scene, { cellWidth, rotation: 0, margin: 330 })

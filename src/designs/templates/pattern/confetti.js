@@ -11,7 +11,7 @@ import { createRoundedPolygon } from "../../drawing/path";
 const LAYERS = [
     { pieceCount: 110, scale: 0.42, strength: 0.45, spread: 0.36, blur: 0 },
     { pieceCount: 120, scale: 1, strength: 1, spread: 0.17, blur: 0 },
-    { pieceCount: 4, scale: 2.4, strength: 1, spread: 0.25, blur: 0.14 }
+    { pieceCount: 4, scale: 1.7, strength: 1, spread: 0.25, blur: 0.09 }
 ];
 
 /** Returns a disc or a bent strip that has tumbled by `tilt` (0..1) out of the screen plane. */

@@ -1,25 +1,19 @@
 import {
     createRotatedGrid,
+    createWarpedPolygon,
     getRectPoints,
     transformPoints
 } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
-import {
-    getPolarPoint,
-    lerp,
-    lerpPoint,
-    sampleRange,
-    smoothstep
-} from "../../drawing/math";
-import { createPolygon } from "../../drawing/path";
+import { getPolarPoint, lerp, sampleRange, smoothstep } from "../../drawing/math";
 
 const GRADIENT_STOP_COUNT = 96;
 
 /** Checked cloth that hangs in folds. Size: check size. Weight: fold depth. */
 export const drawGingham = (scene) => {
     const { painter, palette, random, getNoise, width, height, size, weight } = scene;
-    const cellWidth = lerp(62, 150, size);
+    const cellWidth = lerp(70, 160, size);
     const foldAngle = Math.PI / 2 + random.getSign() * random.getNumber(0.35, 0.6);
     const rotation = random.getNumber(-0.25, 0.25);
     const foldDepth = lerp(0.3, 1, weight);
@@ -49,11 +43,8 @@ export const drawGingham = (scene) => {
             })
         );
 
-    const corners = getRectPoints(-0.51, -0.51, 1.02, 1.02);
-    const outline = corners.flatMap((corner, index) => [
-        corner,
-        lerpPoint(corner, corners[(index + 1) % 4], 0.5)
-    ]);
+    // The checks overlap slightly, which hides the seams between them.
+    const outline = getRectPoints(-0.505, -0.505, 1.01, 1.01);
     const pathsByThreadCount = [[], [], []];
     const margin = cellWidth * 0.75 + 42;
     for (const { x, y, column, row } of createRotatedGrid(scene, {
@@ -63,7 +54,7 @@ export const drawGingham = (scene) => {
     })) {
         const points = transformPoints(outline, { x, y, rotation, scale: cellWidth });
         pathsByThreadCount[(column % 2) + (row % 2)].push(
-            ...createPolygon(points.map(warpPoint))
+            ...createWarpedPolygon(points, warpPoint)
         );
     }
     pathsByThreadCount.forEach((path, threadCount) =>

@@ -26,8 +26,8 @@ export const drawHexagons = (scene) => {
             };
         });
 
-    // Only the gaps show the light, so coarse steps suffice.
-    sampleRange(40, (ratio) =>
+    // Only the gaps show the light, so solid steps suffice.
+    sampleRange(100, (ratio) =>
         painter.fillCircle(
             focusX,
             focusY,

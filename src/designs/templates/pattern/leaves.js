@@ -70,8 +70,9 @@ export const drawLeaves = (scene) => {
                 tone: layer.tone * random.getNumber(0.9, 1.15)
             });
             const x = width * (0.5 + side * lerp(0.56, 0.4, ratio));
-            const y = height * lerp(layer.top, 1.08, ratio);
-            const rotation = -QUARTER_TURN - side * random.getNumber(0.3, 0.7);
+            const y =
+                height * lerp(layer.top + random.getNumber(-0.08, 0.04), 1.08, ratio);
+            const rotation = -QUARTER_TURN - side * random.getNumber(0.15, 0.8);
 
             if (layer === LAYERS[LAYERS.length - 1]) {
                 const silhouette = tiles.flatMap(({ path }) => path);

@@ -47,7 +47,11 @@ export const drawMemphis = (scene) => {
     const spacing = lerp(190, 400, size);
     const side = random.getSign();
     const applyLight = createLighting(palette);
-    const discColor = mixColors(palette.background, palette.accents[0], 0.55);
+    const discColor = mixColors(
+        palette.background,
+        palette.accents[0],
+        palette.isDark ? 0.45 : 0.32
+    );
     const shadowColor = withAlpha(
         applyLight(palette.background, -1),
         palette.isDark ? 0.6 : 0.22

@@ -1,16 +1,22 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { insetPolygon, isNearCanvas, transformPoints } from "../../drawing/geometry";
-import { createGrid } from "../../drawing/grid";
+import {
+    QUARTER_TURN,
+    createRotatedGrid,
+    insetPolygon,
+    isNearCanvas,
+    transformPoints
+} from "../../drawing/geometry";
 import { offsetPoints } from "../../drawing/layers";
 import { TAU, getPolarPoint, lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
-import { fillRaisedTiles, fillTiles } from "../../drawing/tiles";
+import { fillTiles } from "../../drawing/tiles";
 import { createSlopeField } from "../../drawing/toneField";
 
 // The ratio of the inner to the outer radius of a star made of two squares.
 const INNER_RADIUS = Math.cos(Math.PI / 4) / Math.cos(Math.PI / 8);
+const ROTATION = Math.PI / 4;
 
 const getStarPoints = (innerRadius) =>
     range(16).map((index) =>
@@ -22,53 +28,48 @@ const ROSETTE = getStarPoints(0.54);
 // The cross between four stars follows a quarter of the outline of each.
 const CROSS = range(4).flatMap((index) =>
     transformPoints(offsetPoints(STAR.slice(1, 5).reverse(), -1, -1), {
-        rotation: (index * TAU) / 4
+        rotation: index * QUARTER_TURN
     })
 );
 
-/** Zellige stars and crosses. Size: tile size. Weight: grout width. */
+/** Zellige stars and crosses set in bright strapwork. Size: tile size. Weight: strap width. */
 export const drawStarTiles = (scene) => {
-    const { palette, random, size, weight } = scene;
-    const radius = lerp(95, 220, size);
+    const { palette, size, weight } = scene;
+    const radius = lerp(100, 230, size);
     const [star, cross] = [STAR, CROSS].map((points) =>
-        insetPolygon(points, lerp(0.015, 0.09, weight))
+        insetPolygon(points, lerp(0.012, 0.075, weight))
     );
     const getTone = createSlopeField(scene);
-    const slabs = [];
-    const facets = [];
+    const cells = createRotatedGrid(scene, {
+        cellWidth: radius * 2,
+        rotation: ROTATION,
+        margin: radius * 2.5
+    });
+    const createTile = (points, x, y, tone) => ({
+        path: createPolygon(
+            transformPoints(points, { x, y, rotation: ROTATION, scale: radius })
+        ),
+        tone
+    });
 
-    for (const { x, y } of createGrid(scene, { cellWidth: radius * 2 })) {
-        const crossCenter = { x: x + radius, y: y + radius, scale: radius };
-        if (isNearCanvas(scene, crossCenter.x, crossCenter.y, radius)) {
-            const tone = 0.04 + 0.34 * getTone(crossCenter.x, crossCenter.y);
-            slabs.push({
-                path: createPolygon(transformPoints(cross, crossCenter)),
-                tone
-            });
-        }
-        if (!isNearCanvas(scene, x, y, radius)) continue;
+    const crosses = cells
+        .map(({ x, y }) => [x, y + radius * Math.SQRT2])
+        .filter(([x, y]) => isNearCanvas(scene, x, y, radius))
+        .map(([x, y]) => createTile(cross, x, y, 0.16 * getTone(x, y)));
+    const starCells = cells.filter(({ x, y }) => isNearCanvas(scene, x, y, radius));
+    const stars = starCells.map(({ x, y }) =>
+        createTile(star, x, y, 0.05 + 0.45 * getTone(x, y))
+    );
+    const facets = starCells.flatMap(({ x, y }) => {
+        const rosette = transformPoints(ROSETTE, { x, y, scale: radius * 0.62 });
+        const tone = lerp(0.13, 1.2, getTone(x, y));
+        return rosette.map((point, index) => ({
+            path: createPolygon([[x, y], point, rosette[(index + 1) % 16]]),
+            tone: index % 2 ? tone * 0.7 : tone
+        }));
+    });
 
-        const tone = lerp(0.15, 1.1, getTone(x, y)) * random.getNumber(0.88, 1.08);
-        slabs.push({
-            path: createPolygon(transformPoints(star, { x, y, scale: radius })),
-            tone: tone * 0.58
-        });
-        const rosette = transformPoints(ROSETTE, {
-            x,
-            y,
-            scale: radius * lerp(0.74, 0.6, weight)
-        });
-        const createFacets = (parity) =>
-            range(parity, 16, 2).flatMap((index) =>
-                createPolygon([[x, y], rosette[index], rosette[(index + 1) % 16]])
-            );
-        facets.push(
-            { path: createFacets(0), tone },
-            { path: createFacets(1), tone: tone * 0.76 }
-        );
-    }
-
-    fillVerticalBackdrop(scene, (ratio) => palette.getColor(0.1 * ratio));
-    fillRaisedTiles(scene, slabs, radius * 0.04);
+    fillVerticalBackdrop(scene, (ratio) => palette.getColor(0.12 + 0.95 * ratio ** 1.8));
+    fillTiles(scene, [...crosses, ...stars]);
     fillTiles(scene, facets);
 };

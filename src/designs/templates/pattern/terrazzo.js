@@ -11,7 +11,7 @@ import { createSlopeField } from "../../drawing/toneField";
 
 // Large to small: the chip radius relative to the largest, and the placement attempts.
 const GRADES = [
-    { scale: 1, attemptCount: 50 },
+    { scale: 1, attemptCount: 70 },
     { scale: 0.5, attemptCount: 170 },
     { scale: 0.2, attemptCount: 330 }
 ];
@@ -36,7 +36,7 @@ const getChipPoints = (random, { x, y, radius }) => {
 export const drawTerrazzo = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
     const maxRadius = lerp(95, 230, size);
-    const clearance = lerp(1.25, 0.84, weight);
+    const clearance = lerp(1.15, 0.78, weight);
     const getTone = createSlopeField(scene);
     const applyLight = createLighting(palette);
     const pickColor = (tone) =>

@@ -7,7 +7,7 @@ import { createPolygon } from "../../drawing/path";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 
-/** A quilt of half squares in diamonds around a focus. Size: tile size. Weight: fill. */
+/** A quilt of half squares in diamonds around a focus. Size: tile size. Weight: triangle size. */
 export const drawTruchetTriangles = (scene) => {
     const { palette, random, width, height, size, weight } = scene;
     const cellWidth = lerp(62, 150, size);
@@ -18,7 +18,7 @@ export const drawTruchetTriangles = (scene) => {
     // The turns repeat in a small block, which is mirrored into all four quadrants.
     const blockSize = random.getInteger(3, 4);
     const turns = range(blockSize ** 2).map(() => random.pickItem([0, 0, 0, 2, 2, 1]));
-    const scale = cellWidth * lerp(0.72, 1, weight);
+    const scale = cellWidth * lerp(0.62, 0.95, weight);
     const triangle = [
         [-0.5, -0.5],
         [0.5, -0.5],
