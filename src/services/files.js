@@ -27,17 +27,10 @@ export const files = {
     exists: async (path) => getEntry(path).exists,
 
     /** Resolves to `[{ name, isDirectory }]`; empty when the directory is absent. */
-    list: async (directoryPath) => {
-        const directory = new Directory(getDocumentUri(directoryPath));
-        if (!directory.exists) return [];
-        return directory.list().map((entry) => ({
-            name: entry.name,
-            isDirectory: entry instanceof Directory
-        }));
-    },
+    list: async (path) => WallpaperModule.listLocalFiles(getDocumentUri(path)),
 
     /** Resolves to bytes: recursive for a directory, 0 when `path` is absent. */
-    getSize: async (path) => getEntry(path).size ?? 0,
+    getSize: async (path) => WallpaperModule.measureLocalFiles(getDocumentUri(path)),
 
     /** Renames a file or a directory. `targetPath` must not exist. */
     move: async (sourcePath, targetPath) => {
@@ -52,10 +45,8 @@ export const files = {
         );
     },
 
-    remove: async (path) => {
-        const entry = getEntry(path);
-        if (entry.exists) entry.delete();
-    },
+    /** Deletes a file or a whole directory; an absent `path` is not an error. */
+    remove: async (path) => WallpaperModule.deleteLocalFiles(getDocumentUri(path)),
 
     getFreeBytes: async () => Paths.availableDiskSpace,
 

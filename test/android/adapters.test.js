@@ -93,6 +93,13 @@ describe.each([
         ]);
     });
 
+    test("files.list of an empty path lists the document directory", async () => {
+        const { files } = getServices();
+        await files.writeText("a.txt", "a");
+
+        expect(await files.list("")).toEqual([{ name: "a.txt", isDirectory: false }]);
+    });
+
     test("files treats an absent path as empty", async () => {
         const { files } = getServices();
 

@@ -26,7 +26,7 @@ const COMPONENT_CLASS_PATTERN =
 
 // Kotlin's default imports, and members of a superclass or of the module DSL.
 const IMPLICIT_NAMES =
-    `Any AsyncFunction Boolean Engine Float HashMap IllegalStateException
+    `Any AsyncFunction Boolean Double Engine Float HashMap IllegalStateException
     Int IntArray List Long Map Name Pair Runnable RuntimeException String Suppress
     Synchronized System Throwable Unit Volatile`.split(/\s+/);
 

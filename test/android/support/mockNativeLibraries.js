@@ -1,18 +1,28 @@
 // Importing this file replaces the libraries that need a phone. expo-file-system and
 // AsyncStorage run against the in-memory versions that their authors publish.
 
-jest.mock("../../../modules/wallpaper", () => ({
-    WallpaperModule: require("./nativeModule").createNativeModule({
-        getScreenSize: { width: 54, height: 120 },
-        getCrossfadeStatus: { home: "needsSetup", lock: "unavailable" },
-        getDirectoryName: "Camera",
-        isDarkTheme: false,
-        isDoNotDisturb: false,
-        isImageTruncated: false,
-        isLockMonitorRunning: true,
-        listDirectory: []
-    })
-}));
+jest.mock("../../../modules/wallpaper", () => {
+    const { Directory, File } = require("expo-file-system");
+    const findEntry = (uri) =>
+        [new Directory(uri), new File(uri)].find(({ exists }) => exists);
+    return {
+        WallpaperModule: require("./nativeModule").createNativeModule({
+            deleteLocalFiles: (uri) => findEntry(uri)?.delete(),
+            getDirectoryName: () => "Camera",
+            getScreenSize: () => ({ width: 54, height: 120 }),
+            isDarkTheme: () => false,
+            isDoNotDisturb: () => false,
+            isImageTruncated: () => false,
+            isLockMonitorRunning: () => true,
+            listLocalFiles: (uri) =>
+                (findEntry(uri)?.list() ?? []).map((entry) => ({
+                    name: entry.name,
+                    isDirectory: entry instanceof Directory
+                })),
+            measureLocalFiles: (uri) => findEntry(uri)?.size ?? 0
+        })
+    };
+});
 
 jest.mock("@react-native-async-storage/async-storage", () =>
     require("@react-native-async-storage/async-storage/jest/async-storage-mock")

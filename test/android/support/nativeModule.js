@@ -30,13 +30,14 @@ const createSchema = (kotlinType) => {
 
 /**
  * Returns a mock function for each function that the Kotlin source defines. It rejects
- * arguments that do not fit the Kotlin signature and resolves to `results[name]`.
+ * arguments that do not fit the Kotlin signature and otherwise calls
+ * `implementations[name]`, if there is one.
  */
-export const createNativeModule = (results) =>
+export const createNativeModule = (implementations) =>
     mapValues(getKotlinSignatures(), (parameterTypes, name) => {
         const argumentSchema = z.tuple(parameterTypes.map(createSchema));
         return jest.fn(async (...args) => {
             argumentSchema.parse(args);
-            return results[name];
+            return implementations[name]?.(...args);
         });
     });
