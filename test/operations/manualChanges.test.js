@@ -4,6 +4,7 @@ import { activateManualMode, saveMode } from "@/operations/modes";
 import { setPictureStarred } from "@/operations/pictures";
 import { chooseSource } from "@/operations/schedule";
 import {
+    retryChange,
     setPictureNow,
     showNextPicture,
     showPreviousPicture
@@ -120,6 +121,26 @@ describe("failures", () => {
 
         expect(app.store.getState().rotation.home).toMatchObject({
             currentPictureId: app.pictureIds[1],
+            errorCode: null
+        });
+    });
+
+    test.each([
+        ["a failed Next advances", (app) => app.showNext(), 1],
+        [
+            "a failed effect keeps the picture",
+            (app) => configureScreen(app, { blur: 5 }),
+            0
+        ]
+    ])("a retry of %s", async (description, change, expectedIndex) => {
+        const app = await createApp();
+        app.services.wallpaper.rejectNextCall(new Error("setStream returned 0"));
+        await change(app);
+
+        await app.store.dispatch(retryChange("home"));
+
+        expect(app.store.getState().rotation.home).toMatchObject({
+            currentPictureId: app.pictureIds[expectedIndex],
             errorCode: null
         });
     });

@@ -4,7 +4,7 @@ import { selectLeadScreen } from "@/state/selectors/rotation";
 import { WallpaperError } from "./WallpaperError";
 import { applyPicture } from "./applyPicture";
 import { runChangeJob } from "./changeJob";
-import { advanceScreen, rewindScreen } from "./screenChanges";
+import { advanceScreen, applyDueChange, rewindScreen } from "./screenChanges";
 
 // Next and Previous resolve after a failure too, which Schedule reports in a banner.
 
@@ -18,6 +18,15 @@ export const showPreviousPicture = (screen, deadline) => (dispatch, getState) =>
     const leadScreen = selectLeadScreen(getState(), screen);
     const change = rewindScreen({ screen: leadScreen, deadline });
     return dispatch(runChangeJob({ deadline, manualChanges: { [leadScreen]: change } }));
+};
+
+/** Repeats the screen's failed change: the one that is still due, or else a Next. */
+export const retryChange = (screen) => async (dispatch, getState) => {
+    const manualChanges = { [screen]: applyDueChange({ screen }) };
+    const errors = await dispatch(runChangeJob({ manualChanges }));
+    if (!errors[screen] && getState().rotation[screen].errorCode) {
+        await dispatch(showNextPicture(screen));
+    }
 };
 
 const forcePicture = (screen, pictureId) => async (dispatch, getState) => {
