@@ -1,0 +1,69 @@
+import { useRouter } from "expo-router";
+import { useSelector } from "react-redux";
+
+import ListRow from "@/components/Common/ListRow";
+import PriorityList from "@/components/Common/PriorityList";
+import SectionHeader from "@/components/Common/SectionHeader";
+import { useOperation } from "@/hooks/useOperation";
+import { moveTimeRule } from "@/operations/timeRules";
+import { selectTimeRules } from "@/state/selectors/schedule";
+
+import DayTimeline from "./DayTimeline";
+import OverlapWarnings from "./OverlapWarnings";
+import TimeRuleRow from "./TimeRuleRow";
+import { useScreenStatus } from "./useScreenStatus";
+import { useTextContext } from "./useTextContext";
+
+const TimeRuleSection = ({ screen }) => {
+    const router = useRouter();
+    const runOperation = useOperation();
+    const context = useTextContext();
+    const { source } = useScreenStatus(screen);
+    const rules = useSelector((state) => selectTimeRules(state, screen));
+
+    const addRule = () => router.push(`/rules/edit?screen=${screen}`);
+    const moveRule = (rule, offset) =>
+        runOperation(moveTimeRule({ ruleId: rule.id, offset }));
+
+    const header =
+        rules.length > 0 ? (
+            <DayTimeline screen={screen} />
+        ) : (
+            <ListRow
+                icon="weather-night"
+                title="No time rules yet"
+                subtitle="Add one to show another album at night or at the weekend"
+                onPress={addRule}
+            />
+        );
+
+    return (
+        <>
+            <SectionHeader
+                title="Time rules"
+                actionLabel="Add"
+                actionIcon="plus"
+                actionAccessibilityLabel="Add time rule"
+                onAction={addRule}
+            />
+            <PriorityList
+                items={rules}
+                itemNoun="rule"
+                header={header}
+                getItemName={(rule) => context.albumNames[rule.albumId]}
+                renderRow={(rule, moveButtons) => (
+                    <TimeRuleRow
+                        rule={rule}
+                        isWinning={source?.rule?.id === rule.id}
+                        moveButtons={moveButtons}
+                        context={context}
+                    />
+                )}
+                onMove={moveRule}
+            />
+            <OverlapWarnings rules={rules} onMove={moveRule} />
+        </>
+    );
+};
+
+export default TimeRuleSection;
