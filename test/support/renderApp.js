@@ -17,13 +17,6 @@ jest.mock("@/routeContext", () => ({
     )
 }));
 
-// The real functions read the URL scheme from the native app's manifest.
-jest.mock("expo-linking", () => ({
-    ...jest.requireActual("expo-linking"),
-    createURL: (path) => `wallturn://${path}`,
-    addEventListener: () => ({ remove: () => {} })
-}));
-
 // A dropdown opens only once it has measured itself.
 MockNativeMethods.measureInWindow.mockImplementation((callback) =>
     callback(0, 100, 400, 56)

@@ -13,3 +13,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 })
 }));
+
+// The real functions read the URL scheme from the native app's manifest.
+jest.mock("expo-linking", () => ({
+    ...jest.requireActual("expo-linking"),
+    createURL: (path) => `wallturn://${path}`,
+    addEventListener: () => ({ remove: () => {} })
+}));

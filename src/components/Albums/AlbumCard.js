@@ -19,7 +19,8 @@ import { useUsageBadge } from "./useUsageBadge";
 const FOLLOWED_BADGE = { label: "Follows folder", icon: "folder-sync-outline" };
 const ACCESS_LOST_BADGE = {
     label: "Access lost – reselect folder",
-    icon: "folder-alert-outline"
+    icon: "folder-alert-outline",
+    overPicture: false
 };
 
 const AlbumCard = ({ album }) => {

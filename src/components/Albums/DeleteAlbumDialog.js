@@ -41,7 +41,7 @@ const DeleteAlbumDialog = ({
     );
     const message =
         pictureCount > 0
-            ? `${formatCount(pictureCount, "picture")} will be removed from Wallturn. Your original photos aren't touched.`
+            ? `${formatCount(pictureCount, "picture")} will be removed from Wallturn. Your original photos aren’t touched.`
             : "This album has no pictures.";
 
     // Leaving first spares the user a glimpse of the screen without its album.
@@ -63,7 +63,7 @@ const DeleteAlbumDialog = ({
         >
             {uses.length > 0 && (
                 <Banner
-                    title="It's in use, and will be taken off:"
+                    title="It’s in use, and will be taken off:"
                     message={uses.join("\n")}
                 />
             )}

@@ -9,7 +9,7 @@ const PhotoPermissionDialog = ({ isDenied, pickPhotos, clearDenial }) => {
     return (
         <Dialog
             visible={isDenied}
-            title="Wallturn can't open your photos"
+            title="Wallturn can’t open your photos"
             message="Allow access so that you can pick pictures. Wallturn sees only the ones you pick, and they stay on your phone."
             onDismiss={clearDenial}
             actions={

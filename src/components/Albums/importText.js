@@ -15,7 +15,7 @@ const STOP_NOTICES = {
     },
     saveFailed: {
         tone: "error",
-        title: "Some pictures couldn't be saved",
+        title: "Some pictures couldn’t be saved",
         advice: "Try adding them again."
     }
 };

@@ -5,7 +5,7 @@ const DiscardDialog = (props) => (
     <ConfirmDialog
         destructive
         title="Discard changes?"
-        message="Your changes haven't been saved."
+        message="Your changes haven’t been saved."
         cancelLabel="Keep editing"
         confirmLabel="Discard"
         {...props}

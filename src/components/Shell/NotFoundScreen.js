@@ -9,8 +9,8 @@ const NotFoundScreen = () => {
     return (
         <ErrorScreen
             icon="map-marker-question-outline"
-            title="There's nothing here"
-            message="The link that you followed doesn't lead anywhere in Wallturn."
+            title="There’s nothing here"
+            message="The link that you followed doesn’t lead anywhere in Wallturn."
         >
             <Button label="Go to Albums" onPress={() => router.dismissTo("/")} />
         </ErrorScreen>

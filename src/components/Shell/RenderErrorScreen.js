@@ -7,9 +7,9 @@ const RenderErrorScreen = ({ retry }) => (
     <ErrorScreen
         icon="image-broken-variant"
         title="Something went wrong"
-        message="This screen couldn't be shown. Your albums and settings are safe."
+        message="This screen couldn’t be shown. Your albums and settings are safe."
     >
-        <Button label="Back to Wallturn" onPress={retry} />
+        <Button label="Back to Albums" onPress={retry} />
     </ErrorScreen>
 );
 

@@ -11,7 +11,7 @@ const UnreadableDataScreen = () => {
     return (
         <ErrorScreen
             icon="database-alert-outline"
-            title="Your albums couldn't be opened"
+            title="Your albums couldn’t be opened"
             message="Nothing has been changed or deleted. Try again, or restore a backup."
         >
             <Button label="Retry" onPress={() => dispatch(openApp())} />

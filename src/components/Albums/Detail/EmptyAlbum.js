@@ -10,7 +10,7 @@ const describeEmptyAlbum = (album, isImporting) => {
         return {
             icon: "image-sync-outline",
             title: "Your pictures are on their way",
-            message: "You can keep using Wallturn while they're copied."
+            message: "You can keep using Wallturn while they’re copied."
         };
     }
     return album.source === "folder"

@@ -8,8 +8,8 @@ import { removePictures } from "@/operations/pictures";
 import { formatCount, formatNumber } from "@/utils/format";
 
 const REMOVAL_MESSAGES = {
-    picked: "Your original photos aren't touched.",
-    folder: "The originals stay in the folder, and won't be added to this album again."
+    picked: "Your original photos aren’t touched.",
+    folder: "The originals stay in the folder, and won’t be added to this album again."
 };
 
 const SelectionHeader = ({ album, pictures, selection }) => {

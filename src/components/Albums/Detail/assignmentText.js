@@ -19,7 +19,7 @@ const describeScreens = (screens) =>
 export const describeAssignment = (state, { album, screens, now }) => {
     const failedScreens = screens.filter((screen) => state.rotation[screen].errorCode);
     if (failedScreens.length > 0) {
-        return `Saved, but the ${describeScreens(failedScreens)} wallpaper couldn't be changed. See Schedule.`;
+        return `Saved, but the ${describeScreens(failedScreens)} wallpaper couldn’t be changed. See Schedule.`;
     }
 
     const overrides = screens.flatMap((screen) => {

@@ -1,24 +1,52 @@
 import { StyleSheet, View } from "react-native";
 
 import Button from "@/components/Common/Button";
+import ListRow from "@/components/Common/ListRow";
+import RowGroup from "@/components/Common/RowGroup";
 import Text from "@/components/Common/Text";
 import { SPACING, TOUCH_TARGET } from "@/theme/tokens";
 import { formatCount } from "@/utils/format";
 
 import PhotoStrip from "../PhotoStrip";
 
-const PickedPhotos = ({ photos, disabled, onAdd, onClear }) => (
-    <View>
-        <PhotoStrip photos={photos} />
-        <View style={styles.row}>
-            <Text variant="bodySmall" color="secondaryText" style={styles.count}>
-                {formatCount(photos.length, "photo")} picked
-            </Text>
-            <Button variant="text" label="Clear" disabled={disabled} onPress={onClear} />
-            <Button variant="text" label="Add more" disabled={disabled} onPress={onAdd} />
+const PickedPhotos = ({ photos, disabled, onAdd, onClear }) => {
+    if (photos.length === 0) {
+        return (
+            <RowGroup>
+                <ListRow
+                    icon="image-plus-outline"
+                    title="Choose photos"
+                    subtitle="You can also add them later"
+                    disabled={disabled}
+                    onPress={onAdd}
+                />
+            </RowGroup>
+        );
+    }
+
+    return (
+        <View>
+            <PhotoStrip photos={photos} />
+            <View style={styles.row}>
+                <Text variant="bodySmall" color="secondaryText" style={styles.count}>
+                    {formatCount(photos.length, "photo")} picked
+                </Text>
+                <Button
+                    variant="text"
+                    label="Clear"
+                    disabled={disabled}
+                    onPress={onClear}
+                />
+                <Button
+                    variant="text"
+                    label="Add more"
+                    disabled={disabled}
+                    onPress={onAdd}
+                />
+            </View>
         </View>
-    </View>
-);
+    );
+};
 
 const styles = StyleSheet.create({
     row: {

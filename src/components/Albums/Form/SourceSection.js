@@ -50,7 +50,7 @@ const SourceSection = ({ album, albumDraft, directoryError, disabled }) => {
                     onPress={chooseDirectory}
                 />
             </ButtonRow>
-            {isPicked && draft.photos.length > 0 && (
+            {isPicked && (
                 <PickedPhotos
                     photos={draft.photos}
                     disabled={disabled}
