@@ -1,6 +1,8 @@
+import { PathVerb } from "@shopify/react-native-skia";
+
 import { createGrid } from "./grid";
 import { TAU, lerpPoint } from "./math";
-import { closePath, createArc, createSpline, joinPaths } from "./path";
+import { closePath, createArc, createPolyline } from "./path";
 
 export const QUARTER_TURN = Math.PI / 2;
 
@@ -48,14 +50,16 @@ export const createCircle = (x, y, radius) => closePath(createArc(x, y, radius, 
 /** Returns the polygon `points` with its edges bent into curves by `warpPoint(point)`. */
 export const createWarpedPolygon = (points, warpPoint) => {
     const corners = points.map(warpPoint);
-    const edges = points.map((point, index) => {
+    const path = createPolyline([corners[0]]);
+    points.forEach((point, index) => {
         const nextIndex = (index + 1) % points.length;
-        const controls = [0.25, 0.75].map((ratio) =>
-            warpPoint(lerpPoint(point, points[nextIndex], ratio))
-        );
-        return createSpline([corners[index], ...controls, corners[nextIndex]]);
+        const [start, end] = [corners[index], corners[nextIndex]];
+        const middle = warpPoint(lerpPoint(point, points[nextIndex], 0.5));
+        // With this control point the curve passes through `middle`.
+        const control = lerpPoint(lerpPoint(start, end, 0.5), middle, 2);
+        path.push([PathVerb.Quad, control[0], control[1], end[0], end[1]]);
     });
-    return closePath(joinPaths(...edges));
+    return closePath(path);
 };
 
 /** Returns whether (x, y) is within `margin` units of the canvas. */

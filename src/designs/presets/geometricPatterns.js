@@ -141,7 +141,7 @@ export const GEOMETRIC_PATTERN_PRESETS = {
     ],
     mondrian: [
         ["De Stijl", "Primary", 0.55, 0.6, 2],
-        ["Stained Glass", "Carnival", 0.4, 0.25, 10],
+        ["Stained Glass", "Sunset", 0.3, 0.2, 10],
         ["Gallery", "Nordic", 0.7, 0.3, 5]
     ],
     memphis: [
@@ -187,7 +187,7 @@ export const GEOMETRIC_PATTERN_PRESETS = {
     ],
     capsules: [
         ["Meteor Shower", "Ultraviolet", 0.4, 0.8, 3],
-        ["Sprinkles", "Sorbet", 0.6, 0.9, 5],
+        ["Spearmint", "Mint", 0.45, 0.85, 5],
         ["Warp Speed", "Abyss", 0.15, 0.5, 1],
         ["Drizzle", "Aurora", 0.55, 0.9, 14]
     ],

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { isNearCanvas } from "../../drawing/geometry";
+import { isNearCanvas, transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createGrid } from "../../drawing/grid";
 import { offsetPoints } from "../../drawing/layers";
@@ -12,13 +12,19 @@ import { createSlopeField } from "../../drawing/toneField";
 
 const STITCH_COUNT = 12;
 
-/** Padded diamonds crossed by stitches. Size: diamond size. Weight: stitch width. */
+/** Padded diamonds crossed by stitches. Size: diamond size. Weight: padding and stitches. */
 export const drawArgyle = (scene) => {
     const { painter, palette, random, size, weight } = scene;
     const halfWidth = lerp(85, 220, size);
     const halfHeight = halfWidth * random.getNumber(1.4, 1.8);
     const getTone = createSlopeField(scene);
     const applyLight = createLighting(palette);
+    const diamond = [
+        [0, -halfHeight],
+        [halfWidth, 0],
+        [0, halfHeight],
+        [-halfWidth, 0]
+    ];
     const cells = createGrid(scene, {
         cellWidth: halfWidth * 2,
         cellHeight: halfHeight * 2
@@ -32,12 +38,7 @@ export const drawArgyle = (scene) => {
         const fieldTone = lerp(0.12, 1, getTone(x, y));
         const strength = [0.62, 0.95][(column + row) % 2];
         const color = palette.getColor(fieldTone * strength);
-        const corners = [
-            [x, y - halfHeight],
-            [x + halfWidth, y],
-            [x, y + halfHeight],
-            [x - halfWidth, y]
-        ];
+        const corners = transformPoints(diamond, { x, y, scale: lerp(0.8, 1, weight) });
         const shading = createLinearGradient(
             [x - halfWidth * 0.4, y - halfHeight * 0.7],
             [x + halfWidth * 0.4, y + halfHeight * 0.7],

@@ -14,16 +14,17 @@ import { createSlopeField } from "../../drawing/toneField";
 
 /** Hemp leaves folded from paper. Size: leaf size. Weight: lattice width. */
 export const drawAsanoha = (scene) => {
-    const { palette, size, weight } = scene;
+    const { palette, random, size, weight } = scene;
     const spacing = lerp(180, 440, size);
     const gap = spacing * lerp(0.003, 0.024, weight);
+    const gridRotation = random.getNumber(0, TAU);
     const getTone = createSlopeField(scene);
 
     // Each lattice edge carries two facets, whose apexes are the adjacent triangles' centers.
     const apexOffset = 1 / Math.sqrt(12);
     const facets = [0, 1, 2].flatMap((index) =>
         [1, -1].map((side) => {
-            const rotation = Math.PI / 2 + (index * TAU) / 3;
+            const rotation = gridRotation + (index * TAU) / 3;
             const corners = [
                 [0.5 - side / 2, 0],
                 [0.5 + side / 2, 0],
@@ -42,7 +43,7 @@ export const drawAsanoha = (scene) => {
         cellWidth: spacing,
         cellHeight: (spacing * Math.sqrt(3)) / 2,
         rowOffset: 0.5,
-        rotation: Math.PI / 2,
+        rotation: gridRotation,
         margin: spacing
     });
     const tiles = cells.flatMap(({ x, y }) =>

@@ -11,7 +11,7 @@ import { pickFocus } from "../../drawing/toneField";
 /** A checkerboard stirred into a vortex. Size: square size. Weight: amount of twist. */
 export const drawCheckerboard = (scene) => {
     const { painter, palette, random, size, weight } = scene;
-    const cellWidth = lerp(75, 200, size);
+    const cellWidth = lerp(88, 210, size);
     const [focusX, focusY] = pickFocus(scene, 0.15);
     const twist = random.getSign() * lerp(0.6, 2.6, weight);
 
@@ -29,7 +29,7 @@ export const drawCheckerboard = (scene) => {
         return createWarpedPolygon(corners, warpPoint);
     };
 
-    const squares = createRotatedGrid(scene, { cellWidth, rotation: 0, margin: 330 })
+    const squares = createRotatedGrid(scene, { cellWidth, rotation: 0, margin: 300 })
         .filter(({ column, row }) => (column + row) % 2 === 0)
         .flatMap(createSquare);
     const colors = sampleRange(12, (ratio) =>

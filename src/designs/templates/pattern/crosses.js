@@ -23,11 +23,10 @@ const getCrossPoints = (halfThickness) =>
 /** Plus signs that grow and turn along a band. Size: spacing. Weight: arm thickness. */
 export const drawCrosses = (scene) => {
     const { palette, random, size, weight } = scene;
-    const cellWidth = lerp(85, 210, size);
-    const cross = getCrossPoints(lerp(0.1, 0.31, weight));
+    const cellWidth = lerp(95, 220, size);
+    const cross = getCrossPoints(lerp(0.12, 0.36, weight));
     const getTone = createBandField(scene);
-    // At this angle and full size, crosses on a square grid interlock.
-    const maxRotation = random.getSign() * Math.atan(0.5);
+    const maxRotation = (random.getSign() * Math.PI) / 4;
 
     const cells = createRotatedGrid(scene, {
         cellWidth,
@@ -39,8 +38,8 @@ export const drawCrosses = (scene) => {
         const points = transformPoints(cross, {
             x,
             y,
-            rotation: maxRotation * smoothstep(0.05, 0.8, tone),
-            scale: cellWidth * lerp(0.1, 0.62, tone ** 0.8)
+            rotation: maxRotation * smoothstep(0.1, 0.6, tone),
+            scale: cellWidth * lerp(0.1, 0.5, tone ** 0.8)
         });
         return { path: createPolygon(points), tone: 0.16 + 0.82 * tone ** 1.3 };
     });

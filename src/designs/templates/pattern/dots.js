@@ -1,25 +1,31 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { isNearCanvas } from "../../drawing/geometry";
+import { createRotatedGrid } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
-import { createHexGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
-import { lerp } from "../../drawing/math";
+import { TAU, lerp } from "../../drawing/math";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 
 /** Pearls that swell around a focus. Size: spacing. Weight: pearl radius. */
 export const drawDots = (scene) => {
-    const { painter, palette, getNoise, size, weight } = scene;
+    const { painter, palette, random, getNoise, size, weight } = scene;
     const spacing = lerp(95, 230, size);
-    const focus = pickFocus(scene);
+    const focus = pickFocus(scene, 0.3);
     const getGlow = createGlowField(focus, 660);
     const applyLight = createLighting(palette);
 
+    const cells = createRotatedGrid(scene, {
+        cellWidth: spacing,
+        cellHeight: (spacing * Math.sqrt(3)) / 2,
+        rowOffset: 0.5,
+        rotation: random.getNumber(0, TAU),
+        margin: spacing / 2
+    });
+
     const glowColor = palette.getColor(0.22);
     fillGlowBackdrop(scene, { x: focus[0], y: focus[1], radius: 1300, color: glowColor });
-    for (const { x, y } of createHexGrid(scene, spacing)) {
+    for (const { x, y } of cells) {
         const glow = getGlow(x, y);
         const radius = spacing * lerp(0.26, 0.48, weight) * lerp(0.12, 1, glow ** 0.7);
-        if (!isNearCanvas(scene, x, y, radius)) continue;
 
         const tone = lerp(0.2, 0.85, glow) + 0.12 * glow * getNoise(x / 400, y / 400);
         const color = palette.getColor(tone);

@@ -6,23 +6,25 @@ import {
 } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
-import { getPolarPoint, lerp, sampleRange, smoothstep } from "../../drawing/math";
+import { TAU, getPolarPoint, lerp, sampleRange, smoothstep } from "../../drawing/math";
 
 const GRADIENT_STOP_COUNT = 96;
 
 /** Checked cloth that hangs in folds. Size: check size. Weight: fold depth. */
 export const drawGingham = (scene) => {
-    const { painter, palette, random, getNoise, width, height, size, weight } = scene;
-    const cellWidth = lerp(70, 160, size);
+    const { painter, palette, random, width, height, size, weight } = scene;
+    const cellWidth = lerp(78, 165, size);
     const foldAngle = Math.PI / 2 + random.getSign() * random.getNumber(0.35, 0.6);
     const rotation = random.getNumber(-0.25, 0.25);
+    const phaseOffset = random.getNumber(0, TAU);
     const foldDepth = lerp(0.3, 1, weight);
     const applyLight = createLighting(palette);
 
     // The folds depend on one coordinate only, so that a linear gradient can shade them.
     const [axisX, axisY] = getPolarPoint(0, 0, 1, foldAngle);
     const extent = (Math.abs(axisX) * width + axisY * height) / 2;
-    const getPhase = (distance) => distance / 85 + 1.3 * getNoise(distance / 900, 0);
+    const getPhase = (distance) =>
+        distance / 85 + 1.3 * Math.sin(distance / 210 + phaseOffset) + phaseOffset;
     const warpPoint = ([x, y]) => {
         const phase = getPhase((x - width / 2) * axisX + (y - height / 2) * axisY);
         const lift = 42 * foldDepth * Math.sin(phase);

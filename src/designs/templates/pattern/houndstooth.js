@@ -26,7 +26,7 @@ const TOOTH = [
 /** Houndstooth that breaks up like a flock. Size: tooth size. Weight: intact area. */
 export const drawHoundstooth = (scene) => {
     const { palette, random, size, weight } = scene;
-    const cellWidth = lerp(90, 240, size);
+    const cellWidth = lerp(105, 250, size);
     const rotation = random.pickItem([0, Math.PI / 2]) + random.getNumber(-0.2, 0.2);
     const getTone = createSlopeField(scene);
 

@@ -11,8 +11,8 @@ import { fillTiles } from "../../drawing/tiles";
 const LEAFLET_COUNT = 19;
 // Far to near: the tone, and the height from which down the fronds are rooted.
 const LAYERS = [
-    { tone: 0.15, top: 0.55, frondCount: 4 },
-    { tone: 0.42, top: 0.7, frondCount: 3 },
+    { tone: 0.15, top: 0.6, frondCount: 4 },
+    { tone: 0.42, top: 0.78, frondCount: 3 },
     { tone: 0.8, top: 0.9, frondCount: 2 }
 ];
 

@@ -18,25 +18,28 @@ const DIRECTIONS = [
     [0, -1]
 ];
 
+// Two branches per cell rule out four-way junctions, which draw the eye as symbols.
+const MAX_BRANCH_COUNT = 2;
+
 const getCellKey = (column, row) => column * 1000 + row;
 
-/** Returns a spanning tree of `cells` as `{ cell, parent, distance }`, rooted at `start`. */
+/** Returns a tree over `cells` as `{ cell, parent, distance }`, rooted at `start`. */
 const carvePassages = (random, cells, start) => {
     const unvisited = new Map(
         cells.map((cell) => [getCellKey(cell.column, cell.row), cell])
     );
     const passages = [];
-    const active = [{ cell: start, distance: 0 }];
+    const active = [{ cell: start, distance: 0, branchCount: 0 }];
     unvisited.delete(getCellKey(start.column, start.row));
 
     while (active.length > 0) {
         // The newest cell extends a corridor and the oldest starts a branch.
         const index = random.getBoolean(0.8) ? active.length - 1 : 0;
-        const { cell: parent, distance } = active[index];
+        const { cell: parent, distance, branchCount } = active[index];
         const keys = DIRECTIONS.map((step) =>
             getCellKey(parent.column + step[0], parent.row + step[1])
         ).filter((key) => unvisited.has(key));
-        if (keys.length === 0) {
+        if (keys.length === 0 || branchCount === MAX_BRANCH_COUNT) {
             active.splice(index, 1);
             continue;
         }
@@ -44,7 +47,8 @@ const carvePassages = (random, cells, start) => {
         const passage = { cell: unvisited.get(key), parent, distance: distance + 1 };
         unvisited.delete(key);
         passages.push(passage);
-        active.push(passage);
+        active[index].branchCount++;
+        active.push({ ...passage, branchCount: 0 });
     }
     return passages;
 };
@@ -52,7 +56,7 @@ const carvePassages = (random, cells, start) => {
 /** A maze that fills with light from one cell. Size: cell size. Weight: corridor width. */
 export const drawMaze = (scene) => {
     const { palette, size, weight } = scene;
-    const cellWidth = lerp(62, 150, size);
+    const cellWidth = lerp(68, 160, size);
     const corridorWidth = cellWidth * lerp(0.25, 0.68, weight);
     const [focusX, focusY] = pickFocus(scene);
     const getGlow = createGlowField([focusX, focusY], 800);

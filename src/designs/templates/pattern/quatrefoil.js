@@ -34,15 +34,17 @@ const createQuatrefoil = (x, y, radius) =>
 
 /** A pierced screen with light behind it. Size: opening size. Weight: frame width. */
 export const drawQuatrefoil = (scene) => {
-    const { painter, palette, size, weight } = scene;
+    const { painter, palette, random, size, weight } = scene;
     const cellWidth = lerp(190, 440, size);
     const radius = cellWidth / 2;
+    const shift = random.getNumber(-radius, 0);
     const frameWidth = cellWidth * lerp(0.015, 0.07, weight);
     const getTone = createBandField(scene);
     const applyLight = createLighting(palette);
 
     fillVerticalBackdrop(scene, (ratio) => palette.getColor(0.12 * ratio));
-    for (const { x, y } of createGrid(scene, { cellWidth })) {
+    for (const cell of createGrid(scene, { cellWidth })) {
+        const [x, y] = [cell.x + shift, cell.y + shift];
         const studTone = 0.1 + 0.9 * getTone(x + radius, y + radius);
         const stud = getPolygonPoints(x + radius, y + radius, radius * 0.24, 4);
         painter.fillPath(createPolygon(stud), palette.getColor(studTone * 0.6));

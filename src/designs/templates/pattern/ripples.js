@@ -29,7 +29,7 @@ const createGlint = (radius, thickness) => {
 export const drawRipples = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
     const waveCount = Math.round(lerp(10, 4, size));
-    const strength = lerp(0.4, 1, weight);
+    const strength = lerp(0.25, 1, weight);
     const side = random.getSign();
     const applyLight = createLighting(palette);
     const getWaterColor = (ratio) =>

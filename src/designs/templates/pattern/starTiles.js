@@ -16,7 +16,6 @@ import { createSlopeField } from "../../drawing/toneField";
 
 // The ratio of the inner to the outer radius of a star made of two squares.
 const INNER_RADIUS = Math.cos(Math.PI / 4) / Math.cos(Math.PI / 8);
-const ROTATION = Math.PI / 4;
 
 const getStarPoints = (innerRadius) =>
     range(16).map((index) =>
@@ -34,26 +33,27 @@ const CROSS = range(4).flatMap((index) =>
 
 /** Zellige stars and crosses set in bright strapwork. Size: tile size. Weight: strap width. */
 export const drawStarTiles = (scene) => {
-    const { palette, size, weight } = scene;
+    const { palette, random, size, weight } = scene;
     const radius = lerp(100, 230, size);
     const [star, cross] = [STAR, CROSS].map((points) =>
         insetPolygon(points, lerp(0.012, 0.075, weight))
     );
+    const rotation = random.getNumber(0, QUARTER_TURN);
     const getTone = createSlopeField(scene);
     const cells = createRotatedGrid(scene, {
         cellWidth: radius * 2,
-        rotation: ROTATION,
+        rotation,
         margin: radius * 2.5
     });
     const createTile = (points, x, y, tone) => ({
-        path: createPolygon(
-            transformPoints(points, { x, y, rotation: ROTATION, scale: radius })
-        ),
+        path: createPolygon(transformPoints(points, { x, y, rotation, scale: radius })),
         tone
     });
 
     const crosses = cells
-        .map(({ x, y }) => [x, y + radius * Math.SQRT2])
+        .map(({ x, y }) =>
+            getPolarPoint(x, y, radius * Math.SQRT2, rotation + Math.PI / 4)
+        )
         .filter(([x, y]) => isNearCanvas(scene, x, y, radius))
         .map(([x, y]) => createTile(cross, x, y, 0.16 * getTone(x, y)));
     const starCells = cells.filter(({ x, y }) => isNearCanvas(scene, x, y, radius));
@@ -61,7 +61,12 @@ export const drawStarTiles = (scene) => {
         createTile(star, x, y, 0.05 + 0.45 * getTone(x, y))
     );
     const facets = starCells.flatMap(({ x, y }) => {
-        const rosette = transformPoints(ROSETTE, { x, y, scale: radius * 0.62 });
+        const rosette = transformPoints(ROSETTE, {
+            x,
+            y,
+            rotation,
+            scale: radius * 0.62
+        });
         const tone = lerp(0.13, 1.2, getTone(x, y));
         return rosette.map((point, index) => ({
             path: createPolygon([[x, y], point, rosette[(index + 1) % 16]]),

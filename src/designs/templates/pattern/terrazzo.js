@@ -36,7 +36,7 @@ const getChipPoints = (random, { x, y, radius }) => {
 export const drawTerrazzo = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
     const maxRadius = lerp(95, 230, size);
-    const clearance = lerp(1.15, 0.78, weight);
+    const clearance = lerp(1.2, 0.84, weight);
     const getTone = createSlopeField(scene);
     const applyLight = createLighting(palette);
     const pickColor = (tone) =>

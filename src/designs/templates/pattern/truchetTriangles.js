@@ -28,7 +28,8 @@ export const drawTruchetTriangles = (scene) => {
     const tiles = range(columnCount * rowCount).flatMap((index) => {
         const column = index % columnCount;
         const row = Math.floor(index / columnCount);
-        const [low, high] = [column % blockSize, row % blockSize].sort();
+        const low = Math.min(column % blockSize, row % blockSize);
+        const high = Math.max(column % blockSize, row % blockSize);
         const turn = turns[low * blockSize + high] * (column < row ? 1 : -1);
         const x = (column + 0.5) * cellWidth;
         const y = (row + 0.5) * cellWidth;
