@@ -10,6 +10,8 @@ import Header from "@/components/Common/Header";
 import Screen from "@/components/Common/Screen";
 import FadingLayer from "@/components/Viewer/FadingLayer";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { getReadableDarken } from "@/rendering/clockContrast";
+import { CENTERED_CROP } from "@/rendering/cropGeometry";
 import { DOCK_ZONE } from "@/rendering/screenZones";
 import { SCREEN_NAMES } from "@/utils/screens";
 
@@ -28,6 +30,9 @@ const Effects = ({ screen }) => {
     // The value under a finger, which is previewed but not yet saved.
     const [draft, setDraft] = useState(null);
     const liveConfig = { ...config, ...draft };
+
+    const measureDarken = () =>
+        getReadableDarken({ image, screenSize, crop: CENTERED_CROP, effects: config });
 
     return (
         <Screen>
@@ -66,7 +71,7 @@ const Effects = ({ screen }) => {
                         <EffectsPanel
                             screen={screen}
                             config={liveConfig}
-                            image={image}
+                            measureDarken={image && measureDarken}
                             notice={notice}
                             onDraftChange={setDraft}
                         />

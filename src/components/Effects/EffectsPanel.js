@@ -19,7 +19,7 @@ import ReadableClockButton from "./ReadableClockButton";
 // The shade is invisible at darken 0, so switching it on starts from this value.
 const INITIAL_SHADE_DARKEN = 40;
 
-const EffectsPanel = ({ screen, config, image, notice, onDraftChange }) => {
+const EffectsPanel = ({ screen, config, notice, measureDarken, onDraftChange }) => {
     const runOperation = useOperation();
     const hasSetFailed = useSelector((state) =>
         Boolean(state.rotation[screen].errorCode)
@@ -50,11 +50,7 @@ const EffectsPanel = ({ screen, config, image, notice, onDraftChange }) => {
                 />
             )}
             {screen === "lock" && !notice && (
-                <ReadableClockButton
-                    image={image}
-                    effects={config}
-                    onSave={saveChanges}
-                />
+                <ReadableClockButton measureDarken={measureDarken} onSave={saveChanges} />
             )}
             <EffectSlider
                 label="Darken"

@@ -1,15 +1,14 @@
-import { useLocalSearchParams } from "expo-router";
-
 import DarkTheme from "@/components/Common/DarkTheme";
+import { useTargetScreen } from "@/hooks/useTargetScreen";
 
 import Effects from "./Effects";
 
 const EffectsScreen = () => {
-    const { screen } = useLocalSearchParams();
+    const screen = useTargetScreen();
 
     return (
         <DarkTheme>
-            <Effects screen={screen === "lock" ? "lock" : "home"} />
+            <Effects screen={screen} />
         </DarkTheme>
     );
 };

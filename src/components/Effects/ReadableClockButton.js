@@ -2,23 +2,15 @@ import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 
 import Button from "@/components/Common/Button";
-import { getReadableDarken } from "@/rendering/clockContrast";
-import { CENTERED_CROP } from "@/rendering/cropGeometry";
-import { getImageSize } from "@/rendering/skiaResources";
 import { showMessage } from "@/state/reducers/sessionReducer";
 import { SPACING } from "@/theme/tokens";
 
-/** Saves the least darkening under which a white clock is readable on the cropped `image`. */
-const ReadableClockButton = ({ image, effects, onSave }) => {
+/** Saves the result of `measureDarken()`, which is null until the picture has loaded. */
+const ReadableClockButton = ({ measureDarken, onSave }) => {
     const dispatch = useDispatch();
 
     const saveReadableDarken = async () => {
-        const darken = getReadableDarken({
-            image,
-            screenSize: getImageSize(image),
-            crop: CENTERED_CROP,
-            effects
-        });
+        const darken = measureDarken();
         const { ok } = await onSave({ darken });
         if (!ok) return;
         dispatch(
@@ -35,7 +27,7 @@ const ReadableClockButton = ({ image, effects, onSave }) => {
             variant="secondary"
             icon="auto-fix"
             label="Make the clock readable"
-            disabled={!image}
+            disabled={!measureDarken}
             onPress={saveReadableDarken}
             style={styles.button}
         />

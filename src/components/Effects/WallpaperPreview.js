@@ -18,7 +18,7 @@ const WallpaperPreview = ({ image, effects, width, height }) => {
     );
     useDisposal(picture);
 
-    // Canvas reads its children later, on another thread, when they may be disposed.
+    // Not Canvas, which reads its children later, when `picture` may be disposed.
     return (
         <SkiaPictureView
             testID="wallpaper-preview"

@@ -10,7 +10,7 @@ const GUIDES = {
     home: { zone: DOCK_ZONE, Overlay: DockOverlay, testID: "dock-guide" },
     lock: { zone: CLOCK_ZONE, Overlay: ClockOverlay, testID: "clock-guide" }
 };
-const GUIDE_FILL = "rgba(0, 0, 0, 0.12)";
+const GUIDE_FILL = "rgba(0, 0, 0, 0.08)";
 
 const getRectStyle = ({ x, y, width, height }) => ({ left: x, top: y, width, height });
 

@@ -3,12 +3,14 @@ import { useSelector } from "react-redux";
 
 import DarkTheme from "@/components/Common/DarkTheme";
 import NoPictureScreen from "@/components/Viewer/NoPictureScreen";
+import { useTargetScreen } from "@/hooks/useTargetScreen";
 import { selectPicture } from "@/state/selectors/pictures";
 
 import Framer from "./Framer";
 
 const FramerScreen = () => {
-    const { pictureId, screen } = useLocalSearchParams();
+    const { pictureId } = useLocalSearchParams();
+    const screen = useTargetScreen();
     const picture = useSelector((state) => selectPicture(state, pictureId));
 
     if (!picture) {
@@ -22,11 +24,7 @@ const FramerScreen = () => {
 
     return (
         <DarkTheme>
-            <Framer
-                key={`${pictureId}/${screen}`}
-                picture={picture}
-                screen={screen === "lock" ? "lock" : "home"}
-            />
+            <Framer key={`${pictureId}/${screen}`} picture={picture} screen={screen} />
         </DarkTheme>
     );
 };

@@ -23,12 +23,13 @@ const AlbumViewerScreen = () => {
     const album = useSelector((state) => selectAlbum(state, albumId));
     const pictures = useSelector((state) => selectAlbumPictures(state, albumId));
     const windowSize = useWindowDimensions();
-    const { getStarAction, getFrameAction } = usePictureActions();
+    const { getStarAction, getFrameAction, getRemoveAction, removeDialogProps } =
+        usePictureActions();
     const [initialIndex] = useState(() =>
         pictures.findIndex(({ id }) => id === pictureId)
     );
     const [pictureToSet, setPictureToSet] = useState(null);
-    const [pictureToRemove, setPictureToRemove] = useState(null);
+
     const [prefersWhole, setPrefersWhole] = useState(null);
 
     if (pictures.length === 0) {
@@ -63,11 +64,7 @@ const AlbumViewerScreen = () => {
             label: isShownWhole(picture) ? "Fill the screen" : "Show the whole picture",
             onPress: () => setPrefersWhole(!isShownWhole(picture))
         },
-        {
-            icon: "trash-can-outline",
-            label: "Remove from album",
-            onPress: () => setPictureToRemove(picture)
-        }
+        getRemoveAction(picture)
     ];
 
     const getActions = (picture) => [
@@ -92,12 +89,7 @@ const AlbumViewerScreen = () => {
                 getPictureId={() => pictureToSet.id}
                 onDismiss={() => setPictureToSet(null)}
             />
-            {pictureToRemove && (
-                <RemovePictureDialog
-                    picture={pictureToRemove}
-                    onDismiss={() => setPictureToRemove(null)}
-                />
-            )}
+            {removeDialogProps && <RemovePictureDialog {...removeDialogProps} />}
         </Viewer>
     );
 };

@@ -1,10 +1,10 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
-import { useState } from "react";
+import { useRouter } from "expo-router";
 import { fitContainer } from "react-native-zoom-toolkit";
 import { shallowEqual, useSelector } from "react-redux";
 
 import ClockOverlay from "@/components/Common/ClockOverlay";
 import DockOverlay from "@/components/Common/DockOverlay";
+import { useTargetScreen } from "@/hooks/useTargetScreen";
 import { selectCurrentPicture } from "@/state/selectors/rotation";
 import { SCREENS, SCREEN_NAMES } from "@/utils/screens";
 
@@ -22,13 +22,14 @@ const selectCurrentPictures = (state) => ({
 
 /** Shows the rendered file that was set on each screen. */
 const CurrentViewerScreen = () => {
-    const { screen: initialScreen } = useLocalSearchParams();
+    const initialScreen = useTargetScreen();
     const router = useRouter();
     const rotation = useSelector((state) => state.rotation);
     const screenSize = useSelector((state) => state.session.screenSize);
     const pictures = useSelector(selectCurrentPictures, shallowEqual);
-    const { getStarAction, getFrameAction } = usePictureActions();
-    const [pictureToRemove, setPictureToRemove] = useState(null);
+    const { getStarAction, getFrameAction, getRemoveAction, removeDialogProps } =
+        usePictureActions();
+
     const screens = SCREENS.filter((screen) => rotation[screen].renderedPath);
 
     if (screens.length === 0) {
@@ -58,22 +59,16 @@ const CurrentViewerScreen = () => {
         const effectsAction = {
             icon: "tune-variant",
             label: "Effects",
-            onPress: () => router.navigate({ pathname: "/effects", params: { screen } })
+            onPress: () => router.navigate(`/effects?target=${screen}`)
         };
         // A wallpaper stays set after its picture has left the library.
         if (!picture) return [effectsAction];
 
-        return [
-            getStarAction(picture),
-            getFrameAction(picture, screen),
-            effectsAction,
-            {
-                icon: "trash-can-outline",
-                label: "Remove from album",
-                onPress: () => setPictureToRemove(picture)
-            }
-        ];
+        return [getStarAction(picture), getFrameAction(picture, screen), effectsAction];
     };
+
+    const getHeaderActions = (screen) =>
+        pictures[screen] ? [getRemoveAction(pictures[screen])] : [];
 
     return (
         <Viewer
@@ -82,17 +77,13 @@ const CurrentViewerScreen = () => {
             getItemKey={(screen) => screen}
             getTitle={(screen) => `${SCREEN_NAMES[screen]} screen`}
             getActions={getActions}
+            getHeaderActions={getHeaderActions}
             renderPage={renderPage}
             renderBackdrop={(screen) => (
                 <AmbientBackdrop path={rotation[screen].renderedPath} />
             )}
         >
-            {pictureToRemove && (
-                <RemovePictureDialog
-                    picture={pictureToRemove}
-                    onDismiss={() => setPictureToRemove(null)}
-                />
-            )}
+            {removeDialogProps && <RemovePictureDialog {...removeDialogProps} />}
         </Viewer>
     );
 };

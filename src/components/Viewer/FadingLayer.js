@@ -4,18 +4,15 @@ import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 const FADE_MS = 200;
 
 /** A layer of controls over a picture that fades as it mounts and unmounts. */
-const FadingLayer = ({ style, children }) => (
+const FadingLayer = ({ children }) => (
     <Animated.View
         entering={FadeIn.duration(FADE_MS)}
         exiting={FadeOut.duration(FADE_MS)}
-        style={[styles.layer, style]}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
     >
         {children}
     </Animated.View>
 );
-
-const styles = StyleSheet.create({
-    layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" }
-});
 
 export default FadingLayer;

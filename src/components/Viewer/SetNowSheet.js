@@ -28,9 +28,9 @@ const getMirrorNote = (screens, shouldKeep) => {
 
 /**
  * Asks for the screens, then sets the picture whose id `getPictureId()` returns or
- * resolves to. It is called only after the choice; a falsy id closes the sheet.
+ * resolves to. It is called only after the choice. `note` extends the subtitle.
  */
-const SetNowSheet = ({ visible, getPictureId, onDismiss }) => {
+const SetNowSheet = ({ visible, note, getPictureId, onDismiss }) => {
     const dispatch = useDispatch();
     const runOperation = useOperation();
     const isMirrored = useSelector((state) => state.screens.lock.mirrorHome);
@@ -38,6 +38,9 @@ const SetNowSheet = ({ visible, getPictureId, onDismiss }) => {
     const [pendingTarget, setPendingTarget] = useState(null);
     const [errorMessage, setErrorMessage] = useState(null);
     const isBusy = pendingTarget !== null;
+    const durationText = shouldKeep
+        ? "It stays until you choose something else."
+        : "It stays until the next change.";
 
     const closeSheet = () => {
         setShouldKeep(false);
@@ -47,7 +50,7 @@ const SetNowSheet = ({ visible, getPictureId, onDismiss }) => {
 
     const setPicture = (screens) => async () => {
         const pictureId = await getPictureId();
-        if (!pictureId) return;
+
         await dispatch(setPictureNow({ pictureId, screens }));
         if (shouldKeep) await dispatch(chooseSource({ screens, pictureId }));
         const names = formatList(screens.map((screen) => SCREEN_NAMES[screen]));
@@ -68,11 +71,7 @@ const SetNowSheet = ({ visible, getPictureId, onDismiss }) => {
         <Sheet
             visible={visible}
             title="Set as wallpaper"
-            subtitle={
-                shouldKeep
-                    ? "It stays until you choose something else."
-                    : "It stays until the next change."
-            }
+            subtitle={note ? `${durationText} ${note}` : durationText}
             onDismiss={isBusy ? undefined : closeSheet}
         >
             {errorMessage && <Banner tone="error" message={errorMessage} />}

@@ -5,7 +5,7 @@ import Text from "@/components/Common/Text";
 import Touchable from "@/components/Common/Touchable";
 import { DISABLED_OPACITY, RADII, SPACING } from "@/theme/tokens";
 
-// Four labels share 320 dp, so a word must stay narrower than 78 dp.
+// Four labels share 320 dp, and a word must not break.
 const MAX_FONT_SCALE = 1.6;
 
 const ViewerAction = ({ icon, label, isSelected = false, disabled = false, onPress }) => (
@@ -29,7 +29,9 @@ const ViewerAction = ({ icon, label, isSelected = false, disabled = false, onPre
 
 const styles = StyleSheet.create({
     action: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: 64,
         alignItems: "center",
         gap: SPACING.xs,
         paddingVertical: SPACING.md,
