@@ -52,7 +52,7 @@ scenario("first use", async ({ app, page, capture }) => {
     await capture("Album sheet");
     await getButton(page, /^Holiday/).click();
     await capture("Default album is empty");
-    await app.navigate("/choose-picture?screen=home");
+    await app.navigate("/choose-picture?target=home");
     await capture("Single picture, no pictures");
     await getButton(page, "Back").click();
     await app.dispatch("deleteAlbum", albumId);

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import Banner from "@/components/Common/Banner";
 import { useOperation } from "@/hooks/useOperation";
 import { dismissScreenError } from "@/operations/schedule";
-import { showNextPicture } from "@/operations/wallpaper/manualChanges";
+import { retryChange } from "@/operations/wallpaper/manualChanges";
 import { SCREEN_NAMES } from "@/utils/screens";
 
 const MESSAGES = {
@@ -24,7 +24,7 @@ const FailureBanner = ({ screen }) => {
             title={`${SCREEN_NAMES[screen]} wallpaper didn’t change`}
             message={MESSAGES[errorCode]}
             actionLabel="Try again"
-            onAction={() => runOperation(showNextPicture(screen))}
+            onAction={() => runOperation(retryChange(screen))}
             onDismiss={() => runOperation(dismissScreenError(screen))}
         />
     );

@@ -5,9 +5,9 @@ import { SCREENS } from "@/utils/screens";
 
 import PictureChooser from "./PictureChooser";
 
-/** Chooses the single picture of `screen`. */
+/** Chooses the single picture of the screen `target`. */
 const PictureChooserScreen = () => {
-    const { screen } = useLocalSearchParams();
+    const { target: screen } = useLocalSearchParams();
     return SCREENS.includes(screen) ? (
         <PictureChooser screen={screen} />
     ) : (

@@ -9,13 +9,13 @@ import { SCREENS } from "@/utils/screens";
 import RuleEditor from "./RuleEditor";
 import { DEFAULT_WINDOW } from "./WindowFields";
 
-const findInitialRule = (state, { screen, ruleId }) => {
+const findInitialRule = (state, { target: screen, ruleId }) => {
     if (ruleId) return state.timeRules.find(({ id }) => id === ruleId);
     if (!SCREENS.includes(screen)) return undefined;
     return { screen, albumId: null, ...DEFAULT_WINDOW, weekdays: EVERY_DAY };
 };
 
-/** Edits the rule `ruleId`, or without one adds a rule to `screen`. */
+/** Edits the rule `ruleId`, or without one adds a rule to the screen `target`. */
 const RuleEditorScreen = () => {
     const params = useLocalSearchParams();
     const store = useStore();

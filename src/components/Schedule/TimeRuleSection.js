@@ -21,7 +21,7 @@ const TimeRuleSection = ({ screen }) => {
     const { source } = useScreenStatus(screen);
     const rules = useSelector((state) => selectTimeRules(state, screen));
 
-    const addRule = () => router.push(`/rules/edit?screen=${screen}`);
+    const addRule = () => router.push(`/rules/edit?target=${screen}`);
     const moveRule = (rule, offset) =>
         runOperation(moveTimeRule({ ruleId: rule.id, offset }));
 

@@ -30,7 +30,7 @@ const WallpaperPreview = ({ screen, onChooseAlbum }) => {
                     {screen === "lock" ? <ClockOverlay /> : <DockOverlay />}
                     <Touchable
                         label={`View ${SCREEN_NAMES[screen]} wallpaper`}
-                        onPress={() => router.push(`/viewer/current?screen=${screen}`)}
+                        onPress={() => router.push(`/viewer/current?target=${screen}`)}
                         style={StyleSheet.absoluteFill}
                     />
                 </>

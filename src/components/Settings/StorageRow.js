@@ -1,4 +1,3 @@
-import { sum } from "es-toolkit";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useSelector } from "react-redux";
@@ -9,10 +8,10 @@ import { selectTotalPictureCount } from "@/state/selectors/pictures";
 import { formatBytes } from "@/utils/format";
 
 const describeStorage = async (files) => {
-    const entries = await files.list("");
-    const sizes = await Promise.all(entries.map(({ name }) => files.getSize(name)));
+    // The empty path is the document directory itself.
+    const usedBytes = await files.getSize("");
     const freeBytes = await files.getFreeBytes();
-    return `${formatBytes(sum(sizes))} · ${formatBytes(freeBytes)} free`;
+    return `${formatBytes(usedBytes)} · ${formatBytes(freeBytes)} free`;
 };
 
 const StorageRow = () => {
