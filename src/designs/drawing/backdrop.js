@@ -7,6 +7,8 @@ import { sampleRange } from "./math";
 // are steps of solid color, one 8-bit level apart, for a subtle ramp behind a pattern.
 const MAX_ROW_COUNT = 200;
 const MAX_RING_COUNT = 48;
+// The edge between two steps is invisible, so it needs no antialiasing.
+const STEP_OPTIONS = { isAliased: true };
 
 /** Returns the number of 8-bit levels between two colors in the channel that differs most. */
 const getLevelCount = (start, end) =>
@@ -23,8 +25,8 @@ export const fillVerticalBackdrop = ({ painter, width, height }, getColor) => {
 
     painter.fillBackground(top);
     sampleRange(rowCount, getColor).forEach((color, index) =>
-        // The overlap keeps the background out of the antialiased edge.
-        painter.fillRect(0, index * rowHeight, width, rowHeight + 20, color)
+        // The overlap keeps rounding from opening a gap between rows.
+        painter.fillRect(0, index * rowHeight, width, rowHeight + 20, color, STEP_OPTIONS)
     );
 };
 
@@ -36,6 +38,6 @@ export const fillGlowBackdrop = ({ painter, palette }, { x, y, radius, color }) 
     for (let ring = 1; ring < ringCount; ring++) {
         const ratio = ring / ringCount;
         const ringColor = mixColors(palette.background, color, ratio);
-        painter.fillCircle(x, y, radius * (1 - ratio ** 0.7), ringColor);
+        painter.fillCircle(x, y, radius * (1 - ratio ** 0.7), ringColor, STEP_OPTIONS);
     }
 };

@@ -23,6 +23,9 @@ export const sampleRange = (count, getValue) => {
     return values;
 };
 
+/** Returns `count` even ratios from 0 to 1 inclusive. */
+export const getRatios = (count) => sampleRange(count, (ratio) => ratio);
+
 /** Returns the point at `radius` from (x, y); `angle` is in radians, clockwise from +x. */
 export const getPolarPoint = (x, y, radius, angle) => [
     x + Math.cos(angle) * radius,

@@ -13,9 +13,9 @@ export const createPaintCache = () => {
     const paints = new Map();
     const shaders = new Map();
 
-    const createPaint = ({ isGradient, isStroke, isSharp, blur }) => {
+    const createPaint = ({ isGradient, isStroke, isSharp, isAliased, blur }) => {
         const paint = Skia.Paint();
-        paint.setAntiAlias(true);
+        paint.setAntiAlias(!isAliased);
         paint.setDither(isGradient);
         paint.setStyle(isStroke ? PaintStyle.Stroke : PaintStyle.Fill);
         paint.setStrokeCap(isSharp ? StrokeCap.Butt : StrokeCap.Round);
@@ -30,12 +30,16 @@ export const createPaintCache = () => {
     };
 
     /** The returned paint is valid until the next call. */
-    const getPaint = (fill, { strokeWidth, isSharp = false, blur = 0 } = {}) => {
+    const getPaint = (fill, options = {}) => {
+        const { strokeWidth, isSharp = false, isAliased = false, blur = 0 } = options;
         const isGradient = !Array.isArray(fill);
         const isStroke = strokeWidth !== undefined;
-        const key = `${isGradient}/${isStroke}/${isSharp}/${blur}`;
+        const key = `${isGradient}/${isStroke}/${isSharp}/${isAliased}/${blur}`;
         if (!paints.has(key)) {
-            paints.set(key, createPaint({ isGradient, isStroke, isSharp, blur }));
+            paints.set(
+                key,
+                createPaint({ isGradient, isStroke, isSharp, isAliased, blur })
+            );
         }
 
         const paint = paints.get(key);

@@ -1,7 +1,8 @@
 import { shadeColor } from "../../drawing/color";
+import { getRectPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
-import { TAU, lerp, sampleRange } from "../../drawing/math";
+import { TAU, getRatios, lerp, sampleRange } from "../../drawing/math";
 import {
     closePath,
     createArc,
@@ -10,7 +11,7 @@ import {
     joinPaths
 } from "../../drawing/path";
 
-/** Returns a round arch of half width 1 on the origin, with its springing line at y = -2. */
+// A round arch of half width 1 that stands on the origin.
 const ARCH = closePath(
     joinPaths(
         createPolyline([
@@ -49,25 +50,26 @@ export const drawArches = (scene) => {
         const next = arches[index + 1];
         painter.withTransform(arch, () => {
             // Narrowing copies soften the shadow under the previous wall.
-            sampleRange(8, (ratio) =>
+            getRatios(8).forEach((ratio) =>
                 painter.withTransform({ scale: 1 - ratio * 0.04 }, () =>
                     painter.fillPath(ARCH, applyLight(color, -0.32 * (1 - ratio) ** 1.5))
                 )
             );
         });
+        const nosingY = lerp(next.y, arch.y, 0.68);
         const tread = [
             [next.x - next.scale, next.y],
             [next.x + next.scale, next.y],
-            [arch.x + arch.scale, lerp(next.y, arch.y, 0.68)],
-            [arch.x - arch.scale, lerp(next.y, arch.y, 0.68)]
+            [arch.x + arch.scale, nosingY],
+            [arch.x - arch.scale, nosingY]
         ];
-        painter.fillRect(
+        const riser = getRectPoints(
             arch.x - arch.scale,
-            tread[2][1] - 1,
+            nosingY - 1,
             arch.scale * 2,
-            arch.y - tread[2][1] + 1,
-            applyLight(color, -0.35)
+            arch.y - nosingY + 1
         );
+        painter.fillPath(createPolygon(riser), applyLight(color, -0.35));
         const treadColors = [applyLight(color, 0.4), applyLight(color, 0.1)];
         painter.fillPath(
             createPolygon(tread),

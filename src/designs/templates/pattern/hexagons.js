@@ -1,6 +1,6 @@
 import { isNearCanvas } from "../../drawing/geometry";
 import { createHexGrid } from "../../drawing/grid";
-import { lerp, sampleRange } from "../../drawing/math";
+import { getRatios, lerp } from "../../drawing/math";
 import { createPolygon, getPolygonPoints } from "../../drawing/path";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
@@ -27,7 +27,7 @@ export const drawHexagons = (scene) => {
         });
 
     // Only the gaps show the light, so solid steps suffice.
-    sampleRange(100, (ratio) =>
+    getRatios(100).forEach((ratio) =>
         painter.fillCircle(
             focusX,
             focusY,

@@ -23,7 +23,7 @@ const TOOTH = [
     [0, 0.5]
 ].map(([x, y]) => [x - 0.5, y - 0.5]);
 
-/** Houndstooth that breaks up like a flock. Size: tooth size. Weight: intact area. */
+/** Houndstooth that scatters upwards. Size: tooth size. Weight: intact area. */
 export const drawHoundstooth = (scene) => {
     const { palette, random, size, weight } = scene;
     const cellWidth = lerp(105, 250, size);

@@ -4,7 +4,7 @@ import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { withAlpha } from "../../drawing/color";
 import { QUARTER_TURN, transformPoints } from "../../drawing/geometry";
 import { createLighting } from "../../drawing/lighting";
-import { lerp, sampleRange } from "../../drawing/math";
+import { getRatios, lerp, sampleRange } from "../../drawing/math";
 import { closePath, createSpline } from "../../drawing/path";
 import { fillTiles } from "../../drawing/tiles";
 
@@ -60,7 +60,7 @@ export const drawLeaves = (scene) => {
 
     fillVerticalBackdrop(scene, (ratio) => palette.getColor(0.08 * ratio));
     for (const layer of LAYERS) {
-        sampleRange(layer.frondCount, (ratio) => {
+        getRatios(layer.frondCount).forEach((ratio) => {
             side = -side;
             const length = lerp(620, 1050, size) * random.getNumber(0.9, 1.1);
             const { stem, tiles } = createFrond({

@@ -1,7 +1,7 @@
 import { isNearCanvas } from "../../drawing/geometry";
 import { createGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
-import { lerp, sampleRange } from "../../drawing/math";
+import { getRatios, lerp } from "../../drawing/math";
 import { closePath, createSpline, joinPaths } from "../../drawing/path";
 import { createSlopeField } from "../../drawing/toneField";
 
@@ -37,7 +37,7 @@ export const drawOgee = (scene) => {
     for (const { x, y, row } of cells) {
         if (!isNearCanvas(scene, x, 0, cellWidth / 2)) continue;
         const tone = lerp(0.12, 1.1, getTone(x, y)) * (row % 2 ? 0.8 : 1);
-        sampleRange(LAYER_COUNT, (ratio, layer) => {
+        getRatios(LAYER_COUNT).forEach((ratio, layer) => {
             const scale = 0.95 * shrinkRatio ** layer;
             const color = palette.getColor(tone * lerp(0.35, 1.15, ratio));
             const layerY = y + (0.95 - scale) * cellHeight * 0.3;

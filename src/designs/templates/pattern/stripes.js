@@ -3,11 +3,12 @@ import { range } from "es-toolkit";
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { withAlpha } from "../../drawing/color";
 import { createLighting } from "../../drawing/lighting";
-import { lerp, sampleRange } from "../../drawing/math";
+import { getRatios, lerp } from "../../drawing/math";
 import { createArc, createPolyline, joinPaths } from "../../drawing/path";
 
 const STRIPE_COUNT = 6;
 const TAIL_LENGTH = 3000;
+const SHADOW_WIDTH = 26;
 
 /** A band of stripes that winds down in hairpins. Size: turn radius. Weight: band width. */
 export const drawStripes = (scene) => {
@@ -50,13 +51,15 @@ export const drawStripes = (scene) => {
     const shadowColor = withAlpha(applyLight(palette.background, -1), 0.3);
     painter.withTransform({ x: width / 2 + 12, y: top + 22, rotation }, () => {
         for (const sign of [-1, 1]) {
-            const edge = createStripe(sign * (stripeWidth * 3 - 13));
-            painter.strokePath(edge, shadowColor, 26);
+            const edge = createStripe(
+                (sign * (stripeWidth * STRIPE_COUNT - SHADOW_WIDTH)) / 2
+            );
+            painter.strokePath(edge, shadowColor, SHADOW_WIDTH);
         }
     });
     painter.withTransform({ x: width / 2, y: top, rotation }, () =>
-        sampleRange(STRIPE_COUNT, (ratio, index) => {
-            const offset = stripeWidth * (index - 2.5);
+        getRatios(STRIPE_COUNT).forEach((ratio, index) => {
+            const offset = stripeWidth * (index - (STRIPE_COUNT - 1) / 2);
             const color = palette.getAccent(ratio);
             painter.strokePath(
                 createStripe(offset),
