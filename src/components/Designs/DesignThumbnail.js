@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import { useCallback, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -7,20 +6,15 @@ import { useServices } from "@/hooks/useServices";
 import { RADII } from "@/theme/tokens";
 
 import DesignGradient from "./DesignGradient";
-import { useThumbnailCache } from "./useThumbnailCache";
+import { useThumbnailPath } from "./useThumbnailPath";
 
 const FADE_MS = 150;
 
 /** Shows a catalog design. It is decorative: the control around it carries the label. */
 const DesignThumbnail = ({ design, borderRadius = RADII.tile, style }) => {
     const { files } = useServices();
-    const cache = useThumbnailCache();
+    const path = useThumbnailPath(design);
     const isMotionReduced = useReducedMotion();
-    const subscribe = useCallback(
-        (onReady) => cache.requestThumbnail(design, onReady),
-        [cache, design]
-    );
-    const path = useSyncExternalStore(subscribe, () => cache.getStoredPath(design));
 
     return (
         <View aria-hidden style={[styles.frame, { borderRadius }, style]}>

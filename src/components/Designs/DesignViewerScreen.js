@@ -10,6 +10,7 @@ import {
     SAVED_DESIGNS_ALBUM_NAME,
     ensureDesignPicture
 } from "@/operations/designs/addDesign";
+import { showMessage } from "@/state/reducers/sessionReducer";
 
 import DesignBackdrop from "./DesignBackdrop";
 import DesignPreview from "./DesignPreview";
@@ -20,7 +21,9 @@ const DesignViewerScreen = () => {
     const { designId, family = ALL_FAMILIES } = useLocalSearchParams();
     const router = useRouter();
     const dispatch = useDispatch();
-    const { chooseAlbum, isAdding, sheetProps } = useAddToAlbum();
+    const { chooseAlbum, isAdding, sheetProps } = useAddToAlbum(({ message }) =>
+        dispatch(showMessage(message))
+    );
     const [designToSet, setDesignToSet] = useState(null);
     const designs = useMemo(() => getFamilyDesigns(family), [family]);
     const initialIndex = designs.findIndex(({ id }) => id === designId);
@@ -66,7 +69,7 @@ const DesignViewerScreen = () => {
             <AlbumSheet {...sheetProps} />
             <SetNowSheet
                 visible={designToSet !== null}
-                note={`A design that isn't in an album yet is saved to “${SAVED_DESIGNS_ALBUM_NAME}”.`}
+                note={`A design that isn’t in an album yet is saved to “${SAVED_DESIGNS_ALBUM_NAME}”.`}
                 getPictureId={() => dispatch(ensureDesignPicture(designToSet))}
                 onDismiss={() => setDesignToSet(null)}
             />

@@ -3,14 +3,13 @@ import { useStore } from "react-redux";
 
 import { useOperation } from "@/hooks/useOperation";
 import { addDesignToAlbum } from "@/operations/designs/addDesign";
-import { showMessage } from "@/state/reducers/sessionReducer";
 import { selectAlbum } from "@/state/selectors/albums";
 
 const MESSAGE_PREFIXES = { added: "Added to", duplicate: "Already in" };
 
 /**
  * Spread `sheetProps` on an AlbumSheet, which `chooseAlbum(design)` opens. `onSaved` gets
- * the design once the chosen album holds it.
+ * `{ design, message }` once the chosen album holds the design.
  */
 export const useAddToAlbum = (onSaved) => {
     const store = useStore();
@@ -24,9 +23,7 @@ export const useAddToAlbum = (onSaved) => {
         setIsAdding(true);
         const { ok, value } = await runOperation(addDesignToAlbum({ design, albumId }));
         setIsAdding(false);
-        if (!ok) return;
-        store.dispatch(showMessage(`${MESSAGE_PREFIXES[value]} ${name}`));
-        onSaved?.(design);
+        if (ok) onSaved({ design, message: `${MESSAGE_PREFIXES[value]} ${name}` });
     };
 
     const sheetProps = {

@@ -8,7 +8,7 @@ import { SCREENS } from "@/utils/screens";
 
 const getResultMessage = ({ rotation }) =>
     SCREENS.some((screen) => rotation[screen].errorCode)
-        ? "The album is ready, but the wallpaper couldn't be set. See Schedule."
+        ? "The album is ready, but the wallpaper couldn’t be set. See Schedule."
         : "Designs now rotate on Home and Lock";
 
 /** Runs `createStarterAlbum`. `renderedCount` is null while it is not running. */

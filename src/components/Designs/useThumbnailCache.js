@@ -4,7 +4,7 @@ import { useServices } from "@/hooks/useServices";
 import { createThumbnailCache } from "@/operations/designs/thumbnailCache";
 import { showMessage } from "@/state/reducers/sessionReducer";
 
-const ERROR_MESSAGE = "Some previews couldn't be saved. Check your free storage.";
+const ERROR_MESSAGE = "Some previews couldn’t be saved. Check your free storage.";
 
 // Two caches would write and delete each other's files.
 const cachesByStore = new WeakMap();

@@ -21,7 +21,7 @@ export const saveDesignToGallery =
         } catch (cause) {
             throw new UserFacingError(`could not save ${path} to the gallery`, {
                 userMessage:
-                    "Couldn't save the PNG. Check your free storage and try again.",
+                    "Couldn’t save the PNG. Check your free storage and try again.",
                 cause
             });
         } finally {

@@ -56,7 +56,7 @@ const ColorTool = ({ color, onChange, onRemove, onDone }) => {
                     disabled={!onRemove}
                     onPress={onRemove}
                 />
-                <Button variant="secondary" label="Done" onPress={onDone} />
+                <Button label="Done" onPress={onDone} />
             </View>
             {isEnteringCode && (
                 <ColorCodeDialog

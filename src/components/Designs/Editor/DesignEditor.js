@@ -26,17 +26,16 @@ const MIN_BUTTON_WIDTH = 132;
 const DesignEditor = ({ originalDesign }) => {
     const { random } = useServices();
     const [design, setDesign] = useState(originalDesign);
-    const [savedDesign, setSavedDesign] = useState(null);
+    const [lastSave, setLastSave] = useState(null);
     const [tool, setTool] = useState(null);
     const [areControlsVisible, setAreControlsVisible] = useState(true);
-    const { chooseAlbum, isAdding, sheetProps } = useAddToAlbum(setSavedDesign);
-    const { savePng, isSaving, dialogProps } = useSavePng(design, setSavedDesign);
+    const { chooseAlbum, isAdding, sheetProps } = useAddToAlbum(setLastSave);
+    const { savePng, isSaving, dialogProps } = useSavePng(design, setLastSave);
 
     const isEdited = !isEqual(design, originalDesign);
+    const isSaved = isEqual(design, lastSave?.design);
     const isBusy = isAdding || isSaving;
-    const discardGuard = useDiscardGuard(
-        !tool && isEdited && !isEqual(design, savedDesign)
-    );
+    const discardGuard = useDiscardGuard(!tool && isEdited && !isSaved);
     useBackHandler(tool !== null, () => setTool(null));
 
     const changeDesign = (changes) =>
@@ -67,6 +66,7 @@ const DesignEditor = ({ originalDesign }) => {
                     <EditorPanel
                         design={design}
                         tool={tool}
+                        savedMessage={isSaved && !isBusy ? lastSave.message : null}
                         onChange={changeDesign}
                         onToolChange={setTool}
                     >

@@ -5,6 +5,7 @@ import { SPACING } from "@/theme/tokens";
 
 import ColorTool from "./ColorTool";
 import PaletteTool from "./PaletteTool";
+import SavedNotice from "./SavedNotice";
 import ShapeSliders from "./ShapeSliders";
 import SwatchRow from "./SwatchRow";
 import { MIN_COLOR_COUNT, removeColor, replaceColor } from "./colorList";
@@ -15,7 +16,14 @@ const NARROW_WINDOW_WIDTH = 360;
  * `tool` is `{ name: "color", colorIndex }`, `{ name: "palettes" }` or null. A tool takes
  * the place of the sliders and of `children`, so that no sheet dims the preview.
  */
-const EditorPanel = ({ design, tool, onChange, onToolChange, children }) => {
+const EditorPanel = ({
+    design,
+    tool,
+    savedMessage,
+    onChange,
+    onToolChange,
+    children
+}) => {
     const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
     const { colors } = design;
     const colorIndex = tool?.colorIndex;
@@ -29,6 +37,7 @@ const EditorPanel = ({ design, tool, onChange, onToolChange, children }) => {
 
     return (
         <Panel style={[styles.panel, isNarrow && styles.narrowPanel]}>
+            {savedMessage && <SavedNotice message={savedMessage} />}
             <SwatchRow
                 colors={colors}
                 tool={tool}

@@ -27,7 +27,7 @@ const GalleryPermissionDialog = ({ status, onRetry, onDismiss }) => {
             <ConfirmDialog
                 {...COMMON_PROPS}
                 visible={status === "blocked"}
-                message="Saving to the gallery is turned off for Wallturn. Allow Storage under Permissions in the phone's settings, then save again."
+                message="Saving to the gallery is turned off for Wallturn. Allow Storage under Permissions in the phone’s settings, then save again."
                 confirmLabel="Open settings"
                 onConfirm={openSettings}
                 onDismiss={onDismiss}

@@ -1,13 +1,10 @@
 import { useState } from "react";
-import { useDispatch } from "react-redux";
 
 import { useOperation } from "@/hooks/useOperation";
 import { saveDesignToGallery } from "@/operations/designs/saveToGallery";
-import { showMessage } from "@/state/reducers/sessionReducer";
 
-/** Spread `dialogProps` on a GalleryPermissionDialog. `onSaved` gets the saved design. */
+/** `dialogProps` are for GalleryPermissionDialog. `onSaved` gets `{ design, message }`. */
 export const useSavePng = (design, onSaved) => {
-    const dispatch = useDispatch();
     const runOperation = useOperation();
     const [status, setStatus] = useState(null);
 
@@ -15,9 +12,7 @@ export const useSavePng = (design, onSaved) => {
         setStatus("saving");
         const { value = null } = await runOperation(saveDesignToGallery(design));
         setStatus(value);
-        if (value !== "saved") return;
-        dispatch(showMessage("Saved to your gallery"));
-        onSaved(design);
+        if (value === "saved") onSaved({ design, message: "Saved to your gallery" });
     };
 
     const dialogProps = { status, onRetry: savePng, onDismiss: () => setStatus(null) };
