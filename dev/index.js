@@ -1,3 +1,4 @@
+import "./browser/disablePerformanceTracks";
 import "@expo/metro-runtime";
 import "expo";
 

@@ -6,7 +6,7 @@ const BackupSheet = ({ visible, sizeText, onSave, onShare, onDismiss }) => (
     <Sheet
         visible={visible}
         title="Back up"
-        subtitle={`${sizeText}\nOne file with your albums, stars, framing, schedule and modes.`}
+        subtitle={`${sizeText}\nOne file with all your albums and settings`}
         onDismiss={onDismiss}
     >
         <RowGroup>

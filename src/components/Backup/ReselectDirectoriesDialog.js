@@ -30,7 +30,7 @@ const ReselectDirectoriesDialog = ({ onDismiss }) => {
                     compact
                     leading={<AlbumCover albumId={id} size={40} />}
                     title={name}
-                    subtitle={folderName && `Followed ${folderName}`}
+                    subtitle={folderName && `Folder: ${folderName}`}
                     onPress={() => openAlbum(id)}
                 />
             ))}

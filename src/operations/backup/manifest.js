@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { SCHEMA_VERSION, splitIntoRecords } from "@/state/records";
+import { SCHEMA_VERSION, serializeChanges } from "@/state/records";
 import { storedStateSchema } from "@/state/schema";
 import { selectAllPictures, selectTotalPictureCount } from "@/state/selectors/pictures";
 import { MAX_PICTURE_COUNT } from "@/utils/limits";
@@ -65,9 +65,8 @@ const hasSharedDirectory = (state) => {
 };
 
 const hasOversizedRecord = (state) =>
-    [...splitIntoRecords(state).values()].some(
-        (value) =>
-            new TextEncoder().encode(JSON.stringify(value)).length > MAX_RECORD_BYTES
+    Object.values(serializeChanges(state, null)).some(
+        (text) => new TextEncoder().encode(text).length > MAX_RECORD_BYTES
     );
 
 /** Returns the manifest's { createdAt, state }, or throws a BackupError. */
