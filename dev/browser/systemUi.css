@@ -48,6 +48,7 @@ body > div[style*="safe-area-inset-top"] {
 .system-dialog {
     color-scheme: light dark;
     width: 240px;
+    background: light-dark(#f2f2f2, #2b2b2b);
     padding: 24px;
     border: 0;
     border-radius: 28px;

@@ -5,11 +5,13 @@ const ControlPanel = (phone) => (
         {Object.entries(getControlGroups(phone)).map(([title, controls]) => (
             <section key={title}>
                 <h2>{title}</h2>
-                {controls.map(({ label, isOn, run }, index) => (
-                    <button key={index} aria-pressed={isOn} onClick={() => run()}>
-                        {label}
-                    </button>
-                ))}
+                <div>
+                    {controls.map(({ label, isOn, run }, index) => (
+                        <button key={index} aria-pressed={isOn} onClick={() => run()}>
+                            {label}
+                        </button>
+                    ))}
+                </div>
             </section>
         ))}
     </div>

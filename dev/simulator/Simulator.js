@@ -29,13 +29,15 @@ const Simulator = () => {
 
     return (
         <div className="simulator">
-            <iframe
-                ref={frameRef}
-                title="Wallturn"
-                src={APP_URL}
-                // A frame takes its prefers-color-scheme from this property.
-                style={{ colorScheme: phone?.device.isDarkTheme ? "dark" : "light" }}
-            />
+            <div className="phone">
+                <iframe
+                    ref={frameRef}
+                    title="Wallturn"
+                    src={APP_URL}
+                    // A frame takes its prefers-color-scheme from this property.
+                    style={{ colorScheme: phone?.device.isDarkTheme ? "dark" : "light" }}
+                />
+            </div>
             {phone && (
                 <main>
                     <PhoneScreens {...phone} />

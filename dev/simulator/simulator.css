@@ -8,12 +8,19 @@
     background: #0b0e13;
     color: #f2f4f8;
     font:
-        14px Roboto,
+        13px Roboto,
         system-ui,
         sans-serif;
 
     iframe {
+        width: 100%;
+        height: 100%;
+        border: 0;
+    }
+
+    .phone {
         flex: none;
+        overflow: hidden;
         width: 412px;
         height: min(915px, 100% - 16px);
         border: 8px solid #283140;
@@ -21,13 +28,12 @@
     }
 
     main {
-        flex: 0 1 600px;
+        flex: 0 1 640px;
         max-height: 100%;
         overflow: auto;
     }
 
     h2 {
-        flex-basis: 100%;
         margin: 0 0 8px;
         color: #a6b0c0;
         font-size: 12px;
@@ -44,7 +50,7 @@
     }
 
     button {
-        padding: 8px 14px;
+        padding: 8px 12px;
         border: 0;
         border-radius: 18px;
         background: #283140;
@@ -130,13 +136,13 @@
     }
 
     .controls section {
-        display: flex;
-        flex-wrap: wrap;
-        gap: 6px;
-        margin-top: 16px;
+        display: grid;
+        grid-template-columns: 76px 1fr;
+        align-items: baseline;
+        margin-top: 10px;
 
-        h2 {
-            margin: 0;
+        button {
+            margin: 0 6px 6px 0;
         }
     }
 }
