@@ -11,18 +11,24 @@ const getEntry = (path) => {
     return directory.exists ? directory : getFile(path);
 };
 
-const writeFile = async (path, content) =>
-    new File(prepareTargetUri(path)).write(content);
-
 /** A `path` is relative to the document directory; a `uri` is file:// or content://. */
 export const files = {
     readBytes: async (path) => getFile(path).bytes(),
 
     readText: async (path) => getFile(path).text(),
 
-    writeBytes: writeFile,
+    writeBytes: async (path, bytes) => {
+        const file = new File(prepareTargetUri(path));
+        file.write(bytes);
+        // File.write ignores a short write, which is how a filling disk first fails.
+        if (file.size !== bytes.length) {
+            throw new Error(
+                `Wrote ${file.size} of ${bytes.length} bytes to path ${path}`
+            );
+        }
+    },
 
-    writeText: writeFile,
+    writeText: async (path, text) => new File(prepareTargetUri(path)).write(text),
 
     exists: async (path) => getEntry(path).exists,
 
@@ -52,11 +58,8 @@ export const files = {
 
     getUri: getDocumentUri,
 
-    getChecksum: async (uri) => {
-        const { md5 } = new File(uri);
-        if (!md5) throw new Error(`Cannot read uri ${uri}`);
-        return md5;
-    },
+    // File.md5 would block the JavaScript thread while a cloud provider downloads the file.
+    getChecksum: async (uri) => WallpaperModule.computeChecksum(uri),
 
     copyFromUri: async (uri, path) =>
         new File(uri).copy(new File(prepareTargetUri(path)), { overwrite: true }),

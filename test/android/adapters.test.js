@@ -147,7 +147,26 @@ describe.each([
     });
 });
 
+test("files.writeBytes rejects when only a part of bytes reaches the disk", async () => {
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(function (bytes) {
+        write.call(this, bytes.slice(0, 2));
+    });
+
+    await expect(services.files.writeBytes("a.jpg", new Uint8Array(5))).rejects.toThrow(
+        "Wrote 2 of 5 bytes"
+    );
+});
+
 describe("calls that the Kotlin signatures accept", () => {
+    test("files.getChecksum hashes in the native module", async () => {
+        await services.files.getChecksum("content://media/1");
+
+        expect(WallpaperModule.computeChecksum.mock.calls).toEqual([
+            ["content://media/1"]
+        ]);
+    });
+
     const widget = {
         isSetUp: false,
         title: "Wallturn",

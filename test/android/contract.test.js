@@ -25,10 +25,10 @@ const COMPONENT_CLASS_PATTERN =
     /^class (\w+) : (?:Activity|AppWidgetProvider|BroadcastReceiver|\w*Service)\(/gm;
 
 // Kotlin's default imports, and members of a superclass or of the module DSL.
-const IMPLICIT_NAMES =
-    `Any AsyncFunction Boolean Double Engine Float HashMap IllegalStateException
-    Int IntArray List Long Map Name Pair Runnable RuntimeException String Suppress
-    Synchronized System Throwable Unit Volatile`.split(/\s+/);
+const IMPLICIT_NAMES = `Any AsyncFunction Boolean ByteArray Double Engine Float HashMap
+    IllegalStateException Int IntArray List Long Map Name OnActivityEntersForeground Pair
+    Runnable RuntimeException String Suppress Synchronized System Throwable Unit
+    Volatile`.split(/\s+/);
 
 /** Returns "type/name" for each resource that the module defines. */
 const getDefinedResources = () =>
@@ -51,6 +51,16 @@ const getReferencedResources = () => {
             reference.replace(".", "/")
         )
     ];
+};
+
+const isDeclaredInLibrary = (qualifiedName, libraryDirectory) => {
+    const { dir: packagePath, name } = path.parse(qualifiedName.replaceAll(".", "/"));
+    const packageSource = readAllText(
+        `node_modules/${libraryDirectory}/src/main/java/${packagePath}`
+    );
+    return new RegExp(`\\b(?:class|interface|object|fun)\\b.*[ .]${name}\\b`).test(
+        packageSource
+    );
 };
 
 describe("JavaScript and Kotlin", () => {
@@ -150,6 +160,26 @@ describe("the native module", () => {
         );
 
         expect(unresolvedNames).toEqual([]);
+    });
+
+    test.each([
+        ["com.facebook.react", "react-native/ReactAndroid"],
+        ["expo.modules", "expo-modules-core/android"]
+    ])("imports from %s only what %s declares", (packagePrefix, libraryDirectory) => {
+        const importedNames = findCaptures(kotlinSource, /^import (.+)$/gm).filter(
+            (name) => name.startsWith(packagePrefix)
+        );
+
+        expect(importedNames).not.toEqual([]);
+        expect(
+            importedNames.filter((name) => !isDeclaredInLibrary(name, libraryDirectory))
+        ).toEqual([]);
+    });
+
+    test("depends on React Native, which expo-modules-core does not export", () => {
+        expect(readProjectFile("modules/wallpaper/android/build.gradle")).toContain(
+            "implementation 'com.facebook.react:react-android'"
+        );
     });
 
     test("defines every resource that it references", () => {
