@@ -20,6 +20,7 @@ export const drawShade = (canvas, { size, darken, clockShadeOnly }) =>
 
         const opacity = darken / 100;
         const paint = track(Skia.Paint());
+        paint.setAntiAlias(false);
         if (clockShadeOnly) {
             const gradient = Skia.Shader.MakeLinearGradient(
                 { x: 0, y: FADE_START * size.height },

@@ -90,7 +90,11 @@ test("the region dragged and pinched in the Framer is the one that is set", asyn
     const frame = page.getByTestId("frame");
     const center = await getCenter(frame);
 
-    await pinch(page, center, 100, 300);
+    await pinch(page, { center, fromDistance: 100, toDistance: 300 }, async () => {
+        // The readout follows the fingers while the label, which React renders, waits.
+        const readout = page.getByLabel("Zoom 1.0×").locator("input");
+        await expect(readout).toHaveValue(/^[23]\.\d×$/);
+    });
     await dragTouches(page, [
         { from: center, to: { x: center.x + 150, y: center.y - 120 } }
     ]);

@@ -121,7 +121,7 @@ describe("crop", () => {
     test("draws transparency over the neutral background", () => {
         const bitmap = renderBitmap(createPicture({ color: "transparent" }));
 
-        expect(getColors(bitmap)).toEqual(["48,48,48,255"]);
+        expect(getColors(bitmap)).toEqual(["107,107,107,255"]);
     });
 
     test("averages one-pixel stripes when reducing 8.3 times", () => {

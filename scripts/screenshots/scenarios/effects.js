@@ -17,9 +17,7 @@ scenario("effects", async ({ app, page, capture }) => {
     await capture("Clock made readable");
     await clickButton("Dismiss message");
 
-    await page
-        .getByRole("button", { name: "Hide controls" })
-        .click({ position: { x: 150, y: 150 } });
+    await clickButton("See the full preview");
     await capture("Controls hidden");
     await clickButton("Show controls");
 

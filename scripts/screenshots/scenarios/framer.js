@@ -18,7 +18,8 @@ scenario("framer", async ({ app, page, capture }) => {
     await clickButton("Discard");
 
     await app.navigate(`/framer?target=home&pictureId=${pictureIds[3]}`);
-    await pinch(page, await getCenter(page.getByTestId("frame")), 100, 190);
+    const center = await getCenter(page.getByTestId("frame"));
+    await pinch(page, { center, fromDistance: 80, toDistance: 240 });
     await clickButton("Show move buttons");
     await capture("Dock guide, zoomed, move buttons");
 

@@ -17,11 +17,12 @@ scenario("album viewer", async ({ app, page, capture }) => {
     await capture("Controls hidden");
 
     await doubleTap(page, center);
+    await page.getByTestId("picture-page").nth(1).locator("img").nth(1).waitFor();
     await capture("Zoomed");
     await doubleTap(page, center);
 
     await clickButton("Previous picture");
-    await capture("Previous picture");
+    await capture("Whole picture");
 
     await clickButton("Set now");
     await capture("Set now");

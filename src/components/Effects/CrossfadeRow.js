@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import Button from "@/components/Common/Button";
 import ConfirmDialog from "@/components/Common/ConfirmDialog";
+import ListRow from "@/components/Common/ListRow";
 import SwitchRow from "@/components/Common/SwitchRow";
 import { useOperation } from "@/hooks/useOperation";
 import { useServices } from "@/hooks/useServices";
@@ -15,7 +16,7 @@ const CrossfadeRow = ({ screen, value, onSave }) => {
     const runOperation = useOperation();
     const [status, refreshStatus] = useCrossfadeStatus(screen);
     const [isDialogVisible, setIsDialogVisible] = useState(false);
-    const isUnavailable = status === "unavailable";
+    const screenName = `${SCREEN_NAMES[screen].toLowerCase()} screen`;
     const isSetupPending = value && status === "needsSetup";
 
     const changeValue = (isOn) => {
@@ -30,32 +31,39 @@ const CrossfadeRow = ({ screen, value, onSave }) => {
         refreshStatus();
     };
 
-    const getSubtitle = () => {
-        if (isUnavailable) return "This phone doesn’t allow it on this screen";
-        return isSetupPending ? "Not set up yet" : undefined;
-    };
+    if (status === "unavailable") {
+        return (
+            <ListRow
+                compact
+                title="Crossfade"
+                subtitle={`This phone doesn’t allow it on the ${screenName}`}
+            />
+        );
+    }
+
+    const setupButton = (
+        <Button
+            variant="text"
+            label="Set up"
+            accessibilityLabel="Set up crossfade"
+            onPress={() => setIsDialogVisible(true)}
+        />
+    );
 
     return (
         <>
             <SwitchRow
                 compact
                 title="Crossfade"
-                subtitle={getSubtitle()}
-                value={value && !isUnavailable}
-                disabled={isUnavailable}
+                subtitle={isSetupPending ? "Not set up yet" : undefined}
+                action={isSetupPending && setupButton}
+                value={value}
                 onValueChange={changeValue}
             />
-            {isSetupPending && (
-                <Button
-                    variant="text"
-                    label="Set up crossfade"
-                    onPress={() => setIsDialogVisible(true)}
-                />
-            )}
             <ConfirmDialog
                 visible={isDialogVisible}
                 title="Set up crossfade"
-                message={`Android fades between pictures only in a live wallpaper. On the next screen, set Wallturn as the wallpaper and include your ${SCREEN_NAMES[screen].toLowerCase()} screen. You do this once.`}
+                message={`Android fades between pictures only in a live wallpaper. On the next screen, set Wallturn as the wallpaper and include your ${screenName}. You do this once.`}
                 confirmLabel="Continue"
                 onConfirm={startSetup}
                 onDismiss={() => setIsDialogVisible(false)}

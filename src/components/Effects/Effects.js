@@ -7,6 +7,7 @@ import { useSelector } from "react-redux";
 import ClockOverlay from "@/components/Common/ClockOverlay";
 import DockOverlay from "@/components/Common/DockOverlay";
 import Header from "@/components/Common/Header";
+import IconButton from "@/components/Common/IconButton";
 import Screen from "@/components/Common/Screen";
 import FadingLayer from "@/components/Viewer/FadingLayer";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -52,7 +53,7 @@ const Effects = ({ screen }) => {
                         />
                     ) : (
                         <ActivityIndicator
-                            aria-label="Loading preview"
+                            accessibilityLabel="Loading preview"
                             style={styles.spinner}
                         />
                     )}
@@ -64,6 +65,14 @@ const Effects = ({ screen }) => {
                     <Header
                         overPicture
                         title={`${SCREEN_NAMES[screen]} screen effects`}
+                        actions={
+                            <IconButton
+                                icon="eye-outline"
+                                label="See the full preview"
+                                color="onPicture"
+                                onPress={() => setAreControlsVisible(false)}
+                            />
+                        }
                     />
                     <View
                         style={[styles.panelArea, screen === "home" && styles.aboveDock]}
@@ -87,6 +96,7 @@ const styles = StyleSheet.create({
     preview: { pointerEvents: "none" },
     spinner: { height: "70%" },
     panelArea: { flex: 1, pointerEvents: "box-none" },
+    // The panel's own margin keeps it clear of the dock.
     aboveDock: { flex: DOCK_ZONE.y + 0.02 }
 });
 

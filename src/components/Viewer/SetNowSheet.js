@@ -98,7 +98,7 @@ const SetNowSheet = ({ visible, note, getPictureId, onDismiss }) => {
                         }
                         trailing={
                             target === pendingTarget ? (
-                                <ActivityIndicator aria-label="Setting" />
+                                <ActivityIndicator accessibilityLabel="Setting" />
                             ) : null
                         }
                         disabled={isBusy}

@@ -1,17 +1,14 @@
-import { useCallback, useRef, useState } from "react";
+import { Fragment, useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
-import { Gallery } from "react-native-zoom-toolkit";
 
 import DarkTheme from "@/components/Common/DarkTheme";
 import Screen from "@/components/Common/Screen";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
-import { SPACING } from "@/theme/tokens";
 
+import PageGallery from "./PageGallery";
 import ViewerControls from "./ViewerControls";
+import { PageRendererContext } from "./ViewerPage";
 
-const MOUNTED_PAGE_COUNT = 3;
-// A double tap zooms to this scale.
-const MAX_ZOOM = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 /**
@@ -33,7 +30,8 @@ const Viewer = ({
     const galleryRef = useRef(null);
     const { width, height } = useWindowDimensions();
     const [pageSize, onLayout] = useLayoutSize({ width, height });
-    const [galleryIndex, setGalleryIndex] = useState(Math.max(0, initialIndex));
+    const [startIndex] = useState(Math.max(0, initialIndex));
+    const [galleryIndex, setGalleryIndex] = useState(startIndex);
     const [areControlsVisible, setAreControlsVisible] = useState(true);
     const [isZoomed, setIsZoomed] = useState(false);
 
@@ -41,23 +39,31 @@ const Viewer = ({
     const item = items[index];
     const title = getTitle(item);
 
+    // Removing the last item leaves the gallery past the end.
+    useEffect(() => {
+        if (index !== galleryIndex) galleryRef.current.setIndex(index);
+    }, [index, galleryIndex]);
+
     const toggleControls = useCallback(
         () => setAreControlsVisible((value) => !value),
         []
     );
-    const changeZoom = (value) => {
+    const changeZoom = useCallback((value) => {
         setIsZoomed(value);
         setAreControlsVisible(!value);
-    };
+    }, []);
     const showPage = (pageIndex) => {
         setGalleryIndex(pageIndex);
         galleryRef.current.setIndex(pageIndex);
     };
-    const renderItem = (pageItem, pageIndex) =>
-        renderPage(pageItem, pageSize, {
-            isZoomed: isZoomed && pageIndex === index,
-            areControlsVisible
-        });
+    const renderPageAt = (pageIndex) => (
+        <Fragment key={getItemKey(items[pageIndex])}>
+            {renderPage(items[pageIndex], pageSize, {
+                isZoomed: isZoomed && pageIndex === index,
+                areControlsVisible
+            })}
+        </Fragment>
+    );
 
     return (
         <DarkTheme>
@@ -73,23 +79,16 @@ const Viewer = ({
                     onLayout={onLayout}
                     style={styles.pages}
                 >
-                    <Gallery
-                        // The gallery reads its index only when it mounts.
-                        key={items.length}
-                        ref={galleryRef}
-                        data={items}
-                        initialIndex={index}
-                        keyExtractor={getItemKey}
-                        renderItem={renderItem}
-                        windowSize={MOUNTED_PAGE_COUNT}
-                        maxScale={MAX_ZOOM}
-                        gap={SPACING.lg}
-                        tapOnEdgeToItem={false}
-                        onIndexChange={setGalleryIndex}
-                        onTap={toggleControls}
-                        onZoomBegin={() => changeZoom(true)}
-                        onZoomEnd={() => changeZoom(false)}
-                    />
+                    <PageRendererContext value={renderPageAt}>
+                        <PageGallery
+                            ref={galleryRef}
+                            pageCount={items.length}
+                            initialIndex={startIndex}
+                            onIndexChange={setGalleryIndex}
+                            onTap={toggleControls}
+                            onZoomChange={changeZoom}
+                        />
+                    </PageRendererContext>
                 </View>
                 {areControlsVisible && (
                     <ViewerControls

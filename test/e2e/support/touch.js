@@ -28,13 +28,14 @@ export const dragTouches = async (page, paths, beforeRelease) => {
 };
 
 /** Spreads two fingers vertically around `center`, from one distance to another. */
-export const pinch = (page, center, fromDistance, toDistance) =>
+export const pinch = (page, { center, fromDistance, toDistance }, beforeRelease) =>
     dragTouches(
         page,
         [-0.5, 0.5].map((side) => ({
             from: { x: center.x, y: center.y + side * fromDistance },
             to: { x: center.x, y: center.y + side * toDistance }
-        }))
+        })),
+        beforeRelease
     );
 
 /** Queues both taps at once, so that a slow machine cannot separate them. */
