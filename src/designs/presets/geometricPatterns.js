@@ -111,7 +111,7 @@ export const GEOMETRIC_PATTERN_PRESETS = {
     ogee: [
         ["Peacock", "Aurora", 0.55, 0.6, 3],
         ["Candlelight", "Ember", 0.65, 0.55, 23],
-        ["Damask", "Peach", 0.7, 0.7, 2]
+        ["Damask", "Sage", 0.7, 0.7, 2]
     ],
     asanoha: [
         ["Kumiko", "Copper", 0.5, 0.35, 1],

@@ -18,8 +18,8 @@ const DIRECTIONS = [
     [0, -1]
 ];
 
-// Two branches per cell rule out four-way junctions, which draw the eye as symbols.
-const MAX_BRANCH_COUNT = 2;
+// Four-way junctions and adjacent three-way junctions draw the eye as symbols.
+const getMaxBranchCount = (distance) => (distance % 2 === 0 ? 2 : 1);
 
 const getCellKey = (column, row) => column * 1000 + row;
 
@@ -39,7 +39,7 @@ const carvePassages = (random, cells, start) => {
         const keys = DIRECTIONS.map((step) =>
             getCellKey(parent.column + step[0], parent.row + step[1])
         ).filter((key) => unvisited.has(key));
-        if (keys.length === 0 || branchCount === MAX_BRANCH_COUNT) {
+        if (keys.length === 0 || branchCount === getMaxBranchCount(distance)) {
             active.splice(index, 1);
             continue;
         }
