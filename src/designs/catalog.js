@@ -1,14 +1,21 @@
-import { v5 as createNameUuid } from "uuid";
-
 import { PALETTES } from "./palettes";
 import { PRESETS } from "./presets";
 import { FEATURED_NAMES, STARTER_NAMES } from "./presets/featured";
 
-const ID_NAMESPACE = "6f1d3c52-8a47-4b0e-9c35-d27e5b914a08";
+const ID_PREFIX = "6f1d3c52-8a47-4b0e-9c35-d27e";
 const COLORS_BY_PALETTE = new Map(PALETTES.map(({ name, colors }) => [name, colors]));
 
+/** Returns a uuid that ends in the FNV-1a hash of `name`; uuid v5 is too slow for startup. */
+const createDesignId = (name) => {
+    let hash = 0x811c9dc5;
+    for (let index = 0; index < name.length; index++) {
+        hash = Math.imul(hash ^ name.charCodeAt(index), 0x01000193);
+    }
+    return ID_PREFIX + (hash >>> 0).toString(16).padStart(8, "0");
+};
+
 const createDesign = (family, template, [name, paletteName, size, weight, seed]) => ({
-    id: createNameUuid(name, ID_NAMESPACE),
+    id: createDesignId(name),
     name,
     family,
     template,

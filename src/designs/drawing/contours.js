@@ -4,6 +4,19 @@ import { createRoundedPolygon } from "./path";
 
 // The grid overflows the canvas, which hides the edges that close the contours.
 const MARGIN_CELLS = 2;
+const MIN_POINT_SPACING_CELLS = 0.75;
+
+/** Drops points close to the one before, where the rounded outline would show a corner. */
+const thinRing = (ring) => {
+    const points = [ring[0]];
+    const isFar = (a, b) =>
+        Math.hypot(a[0] - b[0], a[1] - b[1]) > MIN_POINT_SPACING_CELLS;
+    for (const point of ring) {
+        if (isFar(point, points[points.length - 1]) && isFar(point, ring[0]))
+            points.push(point);
+    }
+    return points;
+};
 
 /**
  * Returns, for each of the ascending `thresholds`, a smooth path around the area where
@@ -34,6 +47,8 @@ export const traceContours = (
         generator
             .contour(values, threshold)
             .coordinates.flat()
-            .flatMap((ring) => createRoundedPolygon(ring.slice(1).map(toPoint)))
+            .map(thinRing)
+            .filter((ring) => ring.length > 2)
+            .flatMap((ring) => createRoundedPolygon(ring.map(toPoint)))
     );
 };

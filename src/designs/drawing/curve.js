@@ -1,11 +1,11 @@
 import { lerpPoint } from "./math";
 import { createPolyline, createSpline } from "./path";
 
-const CORNERS_PER_SECTION = 4;
+const CORNERS_PER_SECTION = 8;
 const CULLING_MARGIN = 160;
 
 /**
- * Splits the line through `points` into short sections `{ path, x, y, progress }` that can
+ * Splits the line through `points` into short sections `{ path, progress }` that can
  * each take a solid color, and drops those outside `bounds`. `progress` is in 0..1.
  */
 export const splitCurve = ({ width, height }, points, { isRounded = true } = {}) => {
@@ -24,9 +24,9 @@ export const splitCurve = ({ width, height }, points, { isRounded = true } = {})
             ...corners,
             lerpPoint(points[endIndex - 1], points[endIndex], 0.5)
         ];
-        const [x, y] = corners[corners.length >> 1];
+
         const path = (isRounded ? createSpline : createPolyline)(sectionPoints);
-        sections.push({ path, x, y, progress: index / points.length });
+        sections.push({ path, progress: index / points.length });
     }
     return sections;
 };

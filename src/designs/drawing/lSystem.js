@@ -26,13 +26,3 @@ export const traceLSystem = ({ axiom, rules, depth, directionCount }) => {
     );
     return points.map(([x, y]) => [x - meanX, y - meanY]);
 };
-
-/** Scales and rotates `points` around the origin, then moves the origin to (x, y). */
-export const transformPoints = (points, { x, y, scale, rotation = 0 }) => {
-    const cosine = Math.cos(rotation) * scale;
-    const sine = Math.sin(rotation) * scale;
-    return points.map((point) => [
-        x + point[0] * cosine - point[1] * sine,
-        y + point[0] * sine + point[1] * cosine
-    ]);
-};

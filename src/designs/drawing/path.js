@@ -43,6 +43,13 @@ export const createSpline = (points) => {
     return path;
 };
 
+/** Returns a leaf from `base` to `tip` whose two edges bow towards the control points. */
+export const createLeaf = (base, leftControl, tip, rightControl) => [
+    [PathVerb.Move, base[0], base[1]],
+    createQuad(leftControl, tip),
+    createQuad(rightControl, base)
+];
+
 /** Rounds each corner over `roundness` (0..1) of the adjacent half edges; 1 gives a blob. */
 export const createRoundedPolygon = (points, roundness = 1) => {
     const path = [];

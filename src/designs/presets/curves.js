@@ -20,7 +20,7 @@ export const CURVE_PRESETS = {
         ["Knitwear", "Blossom", 0.9, 0.95, 3]
     ],
     sierpinski: [
-        ["Lantern", "Canyon", 0.3, 0.35, 1],
+        ["Fretwork", "Orchid", 0.3, 0.35, 1],
         ["Lattice", "Lagoon", 0.65, 0.3, 9],
         ["Doily", "Lavender", 0.1, 0.45, 3]
     ],
@@ -30,8 +30,8 @@ export const CURVE_PRESETS = {
         ["Doodle", "Seaside", 0.8, 0.7, 6]
     ],
     terdragon: [
-        ["Coastline", "Ocean", 0.5, 0.7, 8],
+        ["Coastline", "Ocean", 0.6, 0.5, 8],
         ["Lichen", "Moss", 0.8, 0.9, 6],
-        ["Wildfire", "Plasma", 0.3, 0.55, 3]
+        ["Wildfire", "Plasma", 0.45, 0.55, 3]
     ]
 };

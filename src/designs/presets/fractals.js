@@ -7,7 +7,7 @@ export const FRACTAL_PRESETS = {
     nautilus: [
         ["Nautilus", "Aurora", 0.4, 0.45, 10],
         ["Ammonite", "Copper", 0.2, 0.2, 4],
-        ["Seashell", "Peach", 0.55, 0.6, 6]
+        ["Seashell", "Porcelain", 0.55, 0.6, 6]
     ],
     fern: [
         ["Fern", "Forest", 0.6, 0.6, 1],
@@ -26,12 +26,12 @@ export const FRACTAL_PRESETS = {
         ["Frost", "Lavender", 0.7, 0.55, 6]
     ],
     apollonian: [
-        ["Gasket", "Gilded", 0.06, 0.3, 3],
+        ["Gasket", "Nebula", 0.06, 0.3, 3],
         ["Sea Foam", "Mint", 0.75, 0.3, 6],
         ["Plasma Cells", "Plasma", 0.9, 0.35, 10]
     ],
     pyramid: [
-        ["Pyramid", "Gilded", 0.3, 0.7, 2],
+        ["Pyramid", "Gold", 0.06, 0.7, 2],
         ["Prism Peak", "Synthwave", 0.75, 0.75, 9],
         ["Ice Palace", "Mist", 0.08, 0.8, 5]
     ],
@@ -41,8 +41,8 @@ export const FRACTAL_PRESETS = {
         ["Sapphire", "Abyss", 0.35, 0.45, 3]
     ],
     dragon: [
-        ["Dragon", "Ember", 0.2, 0.7, 2],
-        ["Jade Dragon", "Phosphor", 0.55, 0.8, 5],
-        ["Blue Dragon", "Porcelain", 0.1, 0.75, 7]
+        ["Dragon", "Ember", 0.1, 0.3, 2],
+        ["Jade Dragon", "Phosphor", 0.45, 0.35, 5],
+        ["Blue Dragon", "Porcelain", 0.25, 0.35, 7]
     ]
 };

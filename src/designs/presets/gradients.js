@@ -1,6 +1,6 @@
 export const GRADIENT_PRESETS = {
     fluted: [
-        ["Reeded Glass", "Ultraviolet", 0.45, 0.5, 1],
+        ["Reeded Glass", "Ultraviolet", 0.4, 0.4, 1],
         ["Amber Pane", "Eclipse", 0.25, 0.6, 9],
         ["Sea Glass", "Mint", 0.6, 0.4, 7],
         ["Cold Front", "Ocean", 0.15, 0.7, 2],
@@ -25,9 +25,9 @@ export const GRADIENT_PRESETS = {
         ["Blue Hour", "Porcelain", 0.7, 0.8, 7]
     ],
     conic: [
-        ["Undertow", "Ocean", 0.5, 0.6, 2],
+        ["Undertow", "Ocean", 0.57, 0.6, 2],
         ["Solar Wind", "Plasma", 0.3, 0.65, 10],
-        ["Conch", "Peach", 0.6, 0.8, 6],
+        ["Wave Curl", "Mint", 0.35, 0.8, 2],
         ["Mother of Pearl", "Opal", 0.15, 0.9, 9]
     ],
     orb: [

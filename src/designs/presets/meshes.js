@@ -1,7 +1,7 @@
 export const MESH_PRESETS = {
     lights: [
-        ["Northern Glow", "Ultraviolet", 0.55, 0.7, 1],
-        ["Night Swim", "Nebula", 0.5, 0.6, 5],
+        ["Northern Glow", "Ultraviolet", 0.35, 0.75, 1],
+        ["Night Swim", "Neon", 0.3, 0.7, 5],
         ["Cotton Candy", "Sorbet", 0.7, 0.8, 2],
         ["Fairground", "Carnival", 0.45, 0.7, 7],
         ["Frosted", "Ocean", 0.55, 0.7, 4]
@@ -22,10 +22,10 @@ export const MESH_PRESETS = {
         ["Ink Drop", "Abyss", 0.5, 0.6, 9],
         ["Lava Lamp", "Synthwave", 0.4, 0.5, 5],
         ["Oil Slick", "Opal", 0.2, 0.9, 8],
-        ["Rosewater", "Blossom", 0.5, 0.45, 6]
+        ["Lilac Smoke", "Lavender", 0.4, 0.6, 9]
     ],
     blend: [
-        ["Daydream", "Twilight", 0.55, 0.6, 2],
+        ["Daydream", "Ultraviolet", 0.75, 0.55, 8],
         ["Mango", "Citrus", 0.6, 0.6, 9],
         ["Lagoon", "Lagoon", 0.5, 0.6, 3],
         ["Nightclub", "Plasma", 0.45, 0.55, 10]
@@ -33,6 +33,6 @@ export const MESH_PRESETS = {
     swirl: [
         ["Whirlpool", "Ocean", 0.7, 0.5, 5],
         ["Berry Swirl", "Ultraviolet", 0.85, 0.35, 9],
-        ["Latte", "Sand", 0.6, 0.8, 2]
+        ["Mint Twist", "Mint", 0.9, 0.6, 2]
     ]
 };

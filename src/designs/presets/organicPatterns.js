@@ -2,7 +2,7 @@ export const ORGANIC_PATTERN_PRESETS = {
     dunes: [
         ["Dunes", "Sunset", 0.6, 0.45, 1],
         ["Blue Hills", "Glacier", 0.2, 0.5, 5],
-        ["Mojave", "Canyon", 0.8, 0.7, 7],
+        ["Mojave", "Canyon", 0.5, 0.6, 3],
         ["Tea Terraces", "Sage", 0.1, 0.45, 6],
         ["Dreamland", "Twilight", 0.45, 0.6, 9]
     ],
@@ -23,11 +23,11 @@ export const ORGANIC_PATTERN_PRESETS = {
         ["Grotto", "Mint", 0.45, 0.6, 5],
         ["Geode", "Ultraviolet", 0.3, 0.55, 9],
         ["Slot Canyon", "Canyon", 0.6, 0.7, 2],
-        ["Rose Quartz", "Peach", 0.7, 0.5, 4]
+        ["Ice Cave", "Porcelain", 0.7, 0.5, 4]
     ],
     ridgelines: [
         ["Pulsar", "Neon", 0.3, 0.45, 10],
-        ["Highlands", "Sage", 0.55, 0.45, 6],
+        ["Foothills", "Sage", 0.55, 0.45, 6],
         ["Seismic", "Eclipse", 0.15, 0.35, 9],
         ["Unknown Peaks", "Silver", 0.45, 0.3, 2]
     ],
@@ -38,7 +38,7 @@ export const ORGANIC_PATTERN_PRESETS = {
         ["Night Sea", "Abyss", 0.6, 0.45, 6]
     ],
     halftone: [
-        ["Afterglow", "Sunset", 0.55, 0.6, 1],
+        ["Afterglow", "Sunset", 0.4, 0.45, 1],
         ["Newsprint", "Porcelain", 0.7, 0.7, 7],
         ["Signal", "Aurora", 0.45, 0.5, 4]
     ],
@@ -58,7 +58,7 @@ export const ORGANIC_PATTERN_PRESETS = {
         ["Facets", "Sunset", 0.5, 0.7, 9],
         ["Iceberg", "Glacier", 0.75, 0.9, 2],
         ["Crystal", "Opal", 0.35, 0.8, 6],
-        ["Obsidian", "Slate", 0.95, 1, 4]
+        ["Flint", "Slate", 0.95, 1, 4]
     ],
     bokeh: [
         ["City Lights", "Ember", 0.7, 0.8, 4],
@@ -88,6 +88,6 @@ export const ORGANIC_PATTERN_PRESETS = {
     circlePacking: [
         ["Bubbles", "Lagoon", 0.55, 0.7, 10],
         ["Grapes", "Orchid", 0.8, 0.8, 3],
-        ["Pearls", "Peach", 0.45, 0.7, 6]
+        ["Pearls", "Opal", 0.45, 0.7, 6]
     ]
 };

@@ -1,8 +1,10 @@
 import { once } from "es-toolkit";
 
 import { splitCurve } from "../../drawing/curve";
-import { traceLSystem, transformPoints } from "../../drawing/lSystem";
-import { TAU, lerp, smoothstep } from "../../drawing/math";
+import { transformPoints } from "../../drawing/geometry";
+import { createRadialGradient } from "../../drawing/gradient";
+import { traceLSystem } from "../../drawing/lSystem";
+import { TAU, getFalloff, lerp, sampleRange } from "../../drawing/math";
 
 const getPoints = once(() =>
     traceLSystem({
@@ -13,7 +15,7 @@ const getPoints = once(() =>
     })
 );
 
-/** Gosper's curve, colored along its length. Size: cell size. Weight: line width. */
+/** Gosper's hexagonal curve, lit from one side. Size: cell size. Weight: line width. */
 export const drawGosper = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
     const step = lerp(58, 125, size);
@@ -24,11 +26,13 @@ export const drawGosper = (scene) => {
         scale: step,
         rotation
     });
-    const phase = random.getNumber(0, TAU);
+    const light = [width * random.pickItem([0, 1]), height * random.getNumber(0.7, 0.9)];
+    const colors = sampleRange(9, (ratio) =>
+        palette.getColor(lerp(0.11, 1, getFalloff(ratio, 0.52)))
+    );
+    const gradient = createRadialGradient(light, Math.max(width, height) * 0.85, colors);
 
-    for (const { path, y, progress } of splitCurve(scene, points, { isRounded: false })) {
-        const tone = 0.66 + 0.26 * Math.sin(progress * 42 + phase);
-        const color = palette.getColor(lerp(0.12, tone, smoothstep(0, 0.9, y / height)));
-        painter.strokePath(path, color, step * lerp(0.14, 0.62, weight));
+    for (const { path } of splitCurve(scene, points, { isRounded: false })) {
+        painter.strokePath(path, gradient, step * lerp(0.14, 0.62, weight));
     }
 };

@@ -2,8 +2,9 @@ import { once } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { splitCurve } from "../../drawing/curve";
+import { transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
-import { traceLSystem, transformPoints } from "../../drawing/lSystem";
+import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, lerp, sampleRange } from "../../drawing/math";
 
 const getPoints = once(() =>

@@ -1,8 +1,9 @@
 import { once } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
+import { transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
-import { traceLSystem, transformPoints } from "../../drawing/lSystem";
+import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, lerp, sampleRange } from "../../drawing/math";
 import { createRoundedPolygon } from "../../drawing/path";
 
@@ -18,9 +19,9 @@ const getPoints = once(() =>
 /** The inside of Moore's closed curve, raised. Size: cell size. Weight: relief. */
 export const drawMoore = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
-    const step = lerp(74, 150, size);
-    const rotation = TAU / 8 + (random.getInteger(0, 3) * TAU) / 4;
-    const y = height * 0.5 + step * random.getNumber(0, 3);
+    const step = Math.max(width, height) / lerp(30, 15, size);
+    const rotation = (random.getInteger(0, 3) * TAU) / 4;
+    const y = height / 2;
     const path = createRoundedPolygon(
         transformPoints(getPoints(), { x: width / 2, y, scale: step, rotation })
     );

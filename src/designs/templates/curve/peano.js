@@ -1,8 +1,9 @@
 import { once } from "es-toolkit";
 
 import { splitCurve } from "../../drawing/curve";
+import { transformPoints } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
-import { traceLSystem, transformPoints } from "../../drawing/lSystem";
+import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, getFalloff, lerp, sampleRange } from "../../drawing/math";
 
 const getPoints = once(() =>

@@ -1,7 +1,8 @@
 import { once } from "es-toolkit";
 
+import { transformPoints } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
-import { traceLSystem, transformPoints } from "../../drawing/lSystem";
+import { traceLSystem } from "../../drawing/lSystem";
 import { lerp, sampleRange } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
 

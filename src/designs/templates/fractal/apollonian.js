@@ -1,7 +1,9 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { TAU, lerp } from "../../drawing/math";
+import { createRadialGradient } from "../../drawing/gradient";
+import { TAU, lerp, sampleRange } from "../../drawing/math";
 
 const MIN_RADIUS = 0.0075;
+const MIN_SHADED_RADIUS = 0.03;
 
 // A circle is { x, y, curvature } inside the unit circle, whose curvature is -1.
 
@@ -50,13 +52,18 @@ const createGasket = (split) => {
     return circles;
 };
 
-/** An Apollonian gasket of nested rings. Size: radius. Weight: ring width. */
+/** An Apollonian gasket of soap bubbles. Size: radius. Weight: width of the rims. */
 export const drawApollonian = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
     const scale = lerp(440, 900, size);
     const center = { x: width / 2, y: height * lerp(0.58, 0.7, size) };
     const circles = createGasket(random.getNumber(0.52, 0.64));
-    const ringWidth = lerp(0.006, 0.03, weight);
+    const rimFalloff = lerp(6, 1.6, weight);
+
+    const getBubbleColors = (tone) =>
+        sampleRange(10, (ratio) =>
+            palette.getColor(lerp(0.06, tone + 0.2, ratio ** rimFalloff))
+        );
 
     fillGlowBackdrop(scene, {
         ...center,
@@ -73,20 +80,16 @@ export const drawApollonian = (scene) => {
                     1,
                     Math.log(1 / curvature) / Math.log(MIN_RADIUS)
                 );
-                const stepCount = Math.min(Math.floor(radius / 0.03), 7);
-                painter.fillCircle(x, y, radius, palette.getColor(tone + 0.12));
-                for (let step = 0; step < stepCount; step++) {
-                    const inset = ringWidth + (radius * 0.9 * step) / stepCount;
-                    const color = palette.getColor(
-                        tone * lerp(0.85, 0.1, step / stepCount)
-                    );
-                    painter.fillCircle(
-                        x + (inset - ringWidth) * 0.6,
-                        y,
-                        radius - inset,
-                        color
-                    );
-                }
+
+                const fill =
+                    radius > MIN_SHADED_RADIUS
+                        ? createRadialGradient(
+                              [x + radius * 0.1, y],
+                              radius * 1.05,
+                              getBubbleColors(tone)
+                          )
+                        : palette.getColor(tone);
+                painter.fillCircle(x, y, radius, fill);
             }
         }
     );

@@ -2,7 +2,8 @@ import { once } from "es-toolkit";
 
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { splitCurve } from "../../drawing/curve";
-import { traceLSystem, transformPoints } from "../../drawing/lSystem";
+import { transformPoints } from "../../drawing/geometry";
+import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, lerp } from "../../drawing/math";
 
 const getPoints = once(() =>

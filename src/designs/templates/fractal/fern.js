@@ -1,15 +1,15 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { TAU, getPolarPoint, lerp } from "../../drawing/math";
-import { createPolygon, createSpline } from "../../drawing/path";
+import { createLeaf, createSpline } from "../../drawing/path";
 
-const PINNA_COUNT = 22;
-const MIN_LEAFLET_LENGTH = 9;
+const PINNA_COUNT = 25;
+const MIN_SEGMENT_LENGTH = 5;
 
 /** Returns the nodes `{ point, angle, length }` of a stem whose segments shrink and curl. */
 const traceStem = ({ point, angle, length }, { curl, shrink, maxCount }) => {
     const nodes = [];
     let node = { point, angle, length };
-    while (nodes.length < maxCount && node.length > MIN_LEAFLET_LENGTH / 2) {
+    while (nodes.length < maxCount && node.length > MIN_SEGMENT_LENGTH) {
         nodes.push(node);
         node = {
             point: getPolarPoint(...node.point, node.length, node.angle),
@@ -24,16 +24,16 @@ const traceStem = ({ point, angle, length }, { curl, shrink, maxCount }) => {
 export const drawFern = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
     const direction = random.getSign();
-    const leafletSpread = lerp(0.25, 0.62, weight);
+    const leafletSpread = lerp(0.4, 1, weight);
 
     const createLeaflet = ({ point, angle, length }, side) => {
         const axis = angle + side * 1.05;
-        return createPolygon([
+        return createLeaf(
             point,
-            getPolarPoint(...point, length * 0.9, axis - leafletSpread),
-            getPolarPoint(...point, length * 2, axis - side * 0.1),
-            getPolarPoint(...point, length * 0.9, axis + leafletSpread)
-        ]);
+            getPolarPoint(...point, length * 1.05, axis - leafletSpread),
+            getPolarPoint(...point, length * 1.75, axis - side * 0.1),
+            getPolarPoint(...point, length * 1.05, axis + leafletSpread)
+        );
     };
 
     const drawFrond = ({ x, lean, scale, tone }) => {
@@ -56,7 +56,7 @@ export const drawFern = (scene) => {
                 return traceStem(base, {
                     curl: -side * 0.045,
                     shrink: 0.89,
-                    maxCount: 16
+                    maxCount: 14
                 }).flatMap((node) => [
                     ...createLeaflet(node, -1),
                     ...createLeaflet(node, 1)

@@ -6,7 +6,7 @@ import { TAU, lerp } from "../../drawing/math";
 const SETS = [
     { c: [-0.78, 0.17], radius: 0.115, angle: 0.3 },
     { c: [-0.42, 0.62], radius: 0.13, angle: 0.55 },
-    { c: [0.3, 0.025], radius: 0.085, angle: 1.57 },
+    { c: [-0.56, 0.52], radius: 0.11, angle: 0.45 },
     { c: [-0.7, 0.33], radius: 0.13, angle: 0.35 },
     { c: [-0.17, 0.68], radius: 0.115, angle: 0.7 }
 ];
@@ -43,7 +43,7 @@ export const drawJulia = (scene) => {
 
     fillGlowBackdrop(scene, { ...center, radius: 1400, color: palette.getColor(0.11) });
     painter.withTransform({ ...center, rotation, scale: lerp(480, 950, size) }, () => {
-        const haloColor = palette.getColor(0.22);
+        const haloColor = palette.getColor(0.18);
         for (const { x, y, radius } of beads.filter(
             (bead) => bead.radius > MIN_RADIUS * 2
         )) {

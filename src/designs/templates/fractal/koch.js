@@ -5,7 +5,7 @@ import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
 
-const LAYER_COUNT = 9;
+const MIN_RADIUS = 50;
 
 /** Returns the snowflake with its tips at radius 1. */
 const getSnowflake = memoize((depth) => {
@@ -23,14 +23,20 @@ const getSnowflake = memoize((depth) => {
 export const drawKoch = ({ painter, palette, random, width, height, size, weight }) => {
     const x = width / 2;
     const y = height * random.getNumber(0.58, 0.64);
-    const growth = lerp(1.16, 1.45, weight);
+    const growth = lerp(1.22, 1.55, weight);
     const turn = random.pickItem([0, TAU / 12, TAU / 12]);
 
-    for (let index = 0; index < LAYER_COUNT; index++) {
-        const scale = lerp(700, 1500, size) / growth ** index;
+    const maxRadius = lerp(700, 1500, size);
+    const layerCount = Math.ceil(Math.log(maxRadius / MIN_RADIUS) / Math.log(growth));
+
+    for (let index = 0; index < layerCount; index++) {
+        const scale = maxRadius / growth ** index;
         const rotation = index * turn;
-        const path = getSnowflake(scale > 420 ? 4 : 3);
-        const tone = lerp(0.08, 1, (index / (LAYER_COUNT - 1)) ** 1.15);
+        // Edges stay at least about 10 units long.
+        const path = getSnowflake(
+            Math.min(Math.floor(Math.log(scale / 6) / Math.log(3)), 4)
+        );
+        const tone = lerp(0.08, 1, (index / (layerCount - 1)) ** 0.9);
         const shadowColor = shadeColor(
             palette.getColor(tone - 0.13),
             palette.isDark ? -0.3 : -0.12

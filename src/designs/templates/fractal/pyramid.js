@@ -17,7 +17,7 @@ export const drawPyramid = (scene) => {
         [width / 2 - radius, centerY + radius * (0.42 + turn * 0.4)],
         [width / 2 + radius, centerY + radius * (0.42 - turn * 0.4)],
         [width / 2, centerY - radius * 1.02],
-        [width / 2 + radius * turn * 1.6, centerY + radius * 0.9]
+        [width / 2 + radius * turn * 1.6, centerY + radius * 0.72]
     ];
 
     const drawCell = (corners, level) => {
@@ -34,10 +34,10 @@ export const drawPyramid = (scene) => {
         const [left, right, apex, front] = corners.map((corner) =>
             lerpPoint(center, corner, cellScale)
         );
-        const tone = lerp(1, 0.5, (center[1] - vertices[2][1]) / (radius * 1.92));
+        const tone = lerp(1, 0.5, (center[1] - vertices[2][1]) / (radius * 1.74));
         painter.fillPath(
             createPolygon([left, apex, right, front]),
-            palette.getColor(tone * 0.48)
+            palette.getColor(tone * 0.42)
         );
         painter.fillPath(createPolygon([left, apex, front]), palette.getColor(tone));
     };

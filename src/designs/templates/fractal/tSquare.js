@@ -12,14 +12,17 @@ export const drawTSquare = (scene) => {
     const elongation = random.getNumber(1.3, 1.6);
     const ratio = lerp(0.4, 0.52, weight);
 
-    const drawGem = ([x, y], radius, level) => {
+    const drawGem = ([x, y], radius, level, hiddenCorner) => {
         const corners = getPolygonPoints(0, 0, radius, 4).map(([offsetX, offsetY]) => [
             x + offsetX,
             y + offsetY * elongation
         ]);
         // Smaller gems lie behind larger ones, which hide one corner of each.
         if (level < LEVEL_COUNT - 1) {
-            corners.forEach((corner) => drawGem(corner, radius * ratio, level + 1));
+            corners.forEach((corner, index) => {
+                if (index === hiddenCorner) return;
+                drawGem(corner, radius * ratio, level + 1, (index + 2) % 4);
+            });
         }
         const color = palette.getColor(lerp(0.3, 1, level / (LEVEL_COUNT - 1)));
         const [right, bottom, left, top] = corners;
@@ -35,5 +38,5 @@ export const drawTSquare = (scene) => {
     };
 
     fillGlowBackdrop(scene, { ...center, radius: 1400, color: palette.getColor(0.14) });
-    drawGem([center.x, center.y], lerp(220, 440, size), 0);
+    drawGem([center.x, center.y], lerp(220, 440, size), 0, null);
 };

@@ -1,6 +1,6 @@
 import { createRadialGradient } from "../../drawing/gradient";
 import { TAU, applyBias, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
-import { createPolyline } from "../../drawing/path";
+import { createSpline } from "../../drawing/path";
 
 /** A sweep that winds out of one point. Size: looseness of the coil. Weight: accent share. */
 export const drawConic = ({ painter, palette, random, width, height, size, weight }) => {
@@ -21,8 +21,8 @@ export const drawConic = ({ painter, palette, random, width, height, size, weigh
         palette.getColor(applyBias(sweep, weight) * (1 - 0.62 * radiusRatio ** 1.5));
 
     painter.fillMesh(
-        sampleRange(25, (sweep) =>
-            sampleRange(72, (radiusRatio) => {
+        sampleRange(21, (sweep) =>
+            sampleRange(60, (radiusRatio) => {
                 const [x, y] = getPoint(radiusRatio, sweep);
                 return { x, y, color: getColor(radiusRatio, sweep) };
             })
@@ -31,8 +31,9 @@ export const drawConic = ({ painter, palette, random, width, height, size, weigh
     // The stroke hides the aliased seam between sweep 1 and sweep 0.
     const seamColors = sampleRange(8, (ratio) => getColor(ratio ** (1 / 1.5), 1));
     painter.strokePath(
-        createPolyline(sampleRange(72, (radiusRatio) => getPoint(radiusRatio, 1))),
+        createSpline(sampleRange(60, (radiusRatio) => getPoint(radiusRatio, 1))),
         createRadialGradient(center, maxRadius, seamColors),
-        6
+        8,
+        { isSharp: true }
     );
 };

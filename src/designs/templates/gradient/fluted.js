@@ -9,23 +9,27 @@ export const drawFluted = (scene) => {
     const refraction = lerp(120, 620, weight);
     const slope = random.getSign() * random.getNumber(0.55, 0.9);
 
-    const getIntensity = (x, y) => {
-        const beamY = height * 0.72 + slope * (x - width / 2);
-        const distance = y - beamY + 200 * getNoise(x / 1500, y / 1500);
-        return 0.78 * getFalloff(distance, height * 0.25) + (0.22 * y) / height;
+    const getBeamY = (x) =>
+        height * 0.72 + slope * (x - width / 2) + 150 * getNoise(x / 1600, 0);
+
+    // The rows follow the refracted beam, so few vertices give a smooth highlight.
+    const createColumn = (x, ratio) => {
+        const beamY = getBeamY(x + (ratio - 0.5) * refraction);
+        return sampleRange(34, (rowRatio) => {
+            const offset =
+                height * 1.6 * (rowRatio * 2 - 1) * (0.3 + 0.7 * (rowRatio * 2 - 1) ** 2);
+            const y = beamY + offset;
+            const beam = 0.78 * getFalloff(offset, height * 0.25);
+            const color = palette.getColor(
+                beam + (0.2 * y) / height + 0.05 * (1 - ratio)
+            );
+            return { x, y, color: shadeColor(color, -0.09 * ratio ** 2) };
+        });
     };
 
     for (let index = 0; index < fluteCount; index++) {
         painter.fillMesh(
-            sampleRange(4, (ratio) =>
-                sampleRange(30, (rowRatio) => {
-                    const x = (index + ratio) * fluteWidth;
-                    const y = rowRatio * height;
-                    const intensity = getIntensity(x + (ratio - 0.5) * refraction, y);
-                    const color = palette.getColor(intensity + 0.05 * (1 - ratio));
-                    return { x, y, color: shadeColor(color, -0.09 * ratio ** 2) };
-                })
-            )
+            sampleRange(3, (ratio) => createColumn((index + ratio) * fluteWidth, ratio))
         );
     }
 };

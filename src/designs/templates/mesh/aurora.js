@@ -48,13 +48,12 @@ export const drawAurora = (scene) => {
         )
     );
 
-    const getSkyColor = (x, y) => palette.getColor((0.8 * y) / height);
-    drawStars(scene, { starCount: 90, bottomY: height * 0.5, getSkyColor });
+    drawStars(scene, { starCount: 90, bottomY: height * 0.5 });
     [0.09, 0].forEach((tone, index) => {
         const ridge = sampleRange(70, (ratio) => [
             ratio * width,
-            height * (0.8 + index * 0.09) +
-                150 * getNoise((ratio * width) / 800, 20 + index * 5, 4)
+            height * (0.76 + index * 0.1) +
+                260 * Math.abs(getNoise((ratio * width) / 1000, 20 + index * 5, 5))
         ]);
         const color = shadeColor(palette.getTone(tone), -0.2);
         painter.fillPath(createArea(ridge, height, createPolyline), color);

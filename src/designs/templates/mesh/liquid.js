@@ -2,7 +2,7 @@ import { lerp } from "../../drawing/math";
 
 /** Rolling bands like light on oil. Size: scale of the currents. Weight: band contrast. */
 export const drawLiquid = ({ painter, palette, getNoise, height, size, weight }) => {
-    const scale = lerp(1500, 2800, size);
+    const scale = lerp(1700, 2800, size);
     const contrast = lerp(0.12, 0.36, weight);
 
     painter.fillColorField((x, y) => {
@@ -17,5 +17,5 @@ export const drawLiquid = ({ painter, palette, getNoise, height, size, weight })
         return palette.getColor(
             lerp(0.1, 0.68, depth) + contrast * band * lerp(0.3, 1.1, depth)
         );
-    }, 32);
+    }, 38);
 };

@@ -14,5 +14,5 @@ export const drawSwirl = ({ painter, palette, random, width, height, size, weigh
         const [, sourceY] = rotatePoint([x, y], center, twist * falloff);
         const offset = (sourceY - center[1]) / height;
         return palette.getColor(0.52 + 0.32 * Math.tanh(offset * 6) + 0.34 * offset);
-    }, 32);
+    }, 36);
 };

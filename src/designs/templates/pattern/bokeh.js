@@ -5,16 +5,16 @@ import { lerp } from "../../drawing/math";
 
 // From far out of focus to nearly sharp. `focus` is where the disc's edge starts to fade.
 const LAYERS = [
-    { count: 5, radiusScale: 1.7, focus: 0.6, opacity: 0.6, tone: 0.45 },
+    { count: 4, radiusScale: 1.7, focus: 0.6, opacity: 0.6, tone: 0.45 },
     { count: 18, radiusScale: 1, focus: 0.92, opacity: 0.65, tone: 0.62 },
     { count: 24, radiusScale: 0.52, focus: 0.93, opacity: 0.9, tone: 0.8 },
-    { count: 26, radiusScale: 0.14, focus: 0.6, opacity: 1, tone: 0.95 }
+    { count: 26, radiusScale: 0.13, focus: 0.3, opacity: 1, tone: 0.95 }
 ];
 
 /** Lights seen through an unfocused lens. Size: disc radius. Weight: opacity. */
 export const drawBokeh = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
-    const baseRadius = lerp(85, 150, size);
+    const baseRadius = lerp(75, 135, size);
     const slope = random.getSign() * random.getNumber(0.4, 0.8);
     const centerY = height * 0.7;
 
@@ -36,7 +36,7 @@ export const drawBokeh = (scene) => {
                 lerp(0.4, 1.15, weight) *
                 (1 - spread ** 2) *
                 random.getNumber(0.6, 1);
-            const colors = [alpha * 0.78, alpha, 0].map((stopAlpha) =>
+            const colors = [alpha * 0.88, alpha, 0].map((stopAlpha) =>
                 withAlpha(color, stopAlpha)
             );
             painter.fillCircle(

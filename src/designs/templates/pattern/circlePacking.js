@@ -1,14 +1,15 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
+import { createRadialGradient } from "../../drawing/gradient";
 import { lerp } from "../../drawing/math";
 
-const ATTEMPT_COUNT = 1500;
-const MAX_CIRCLE_COUNT = 300;
+const ATTEMPT_COUNT = 1200;
+const MAX_CIRCLE_COUNT = 240;
 const GAP = 7;
 
-/** Shaded spheres packed like beads. Size: largest radius. Weight: reach of the shading. */
+/** Shaded spheres packed like beads. Size: largest radius. Weight: depth of the shading. */
 export const drawCirclePacking = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
-    const maxRadius = lerp(85, 260, size);
+    const maxRadius = lerp(100, 260, size);
     const minRadius = lerp(11, 17, size);
 
     const circles = [];
@@ -31,18 +32,20 @@ export const drawCirclePacking = (scene) => {
     }
 
     // The ramp runs towards the light on a dark palette and away from it on a light one.
-    const highlight = palette.isDark ? 0.5 : -0.5;
+    const relief = lerp(0.15, 0.6, weight) * (palette.isDark ? 1 : -1);
     fillVerticalBackdrop(scene, (ratio) => palette.getColor(ratio * 0.1));
     for (const { x, y, radius } of circles) {
         const depth = (y / height) ** 1.5;
-        const tone = lerp(0.1, 0.8, depth) + random.getNumber(-0.2, 0.25) * depth;
-        const ringCount = Math.min(Math.ceil(radius / 26), 5);
-        for (let ring = 0; ring < ringCount; ring++) {
-            const inset = (radius * lerp(0.3, 0.95, weight) * ring) / ringCount;
-            const color = palette.getColor(
-                tone * (1 + highlight * ((ring + 0.5) / ringCount - 0.5))
-            );
-            painter.fillCircle(x - inset * 0.35, y - inset * 0.5, radius - inset, color);
-        }
+        const tone = lerp(0.12, 0.72, depth) + random.getNumber(-0.15, 0.2) * depth;
+        const colors = [0.8, 0.4, -0.3, -1].map((light) =>
+            palette.getColor(tone * (1 + relief * light))
+        );
+        const highlight = [x - radius * 0.35, y - radius * 0.45];
+        painter.fillCircle(
+            x,
+            y,
+            radius,
+            createRadialGradient(highlight, radius * 1.55, colors)
+        );
     }
 };

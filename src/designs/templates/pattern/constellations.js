@@ -35,7 +35,7 @@ export const drawConstellations = (scene) => {
         );
     };
     painter.fillColorField(getSkyColor, 70);
-    drawStars(scene, { starCount: 260, bottomY: height, getSkyColor });
+    drawStars(scene, { starCount: 200, bottomY: height });
 
     for (const { x, y } of createHexGrid(scene, spacing)) {
         if (y < height * 0.36) continue;

@@ -2,12 +2,12 @@ import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { TAU, getPolarPoint, lerp } from "../../drawing/math";
 import { createSpline } from "../../drawing/path";
 
-const ATTEMPT_COUNT = 900;
+const ATTEMPT_COUNT = 700;
 
 /** Strokes that follow a current and never touch. Size: spacing. Weight: stroke width. */
 export const drawFlowField = (scene) => {
     const { painter, palette, random, getNoise, width, height, size, weight } = scene;
-    const spacing = lerp(20, 52, size);
+    const spacing = lerp(24, 52, size);
     const baseAngle = random.getSign() * random.getNumber(0.1, 0.2) * TAU;
     const getAngle = (x, y) => baseAngle + 1.25 * getNoise(x / 1400, y / 1400);
 

@@ -1,5 +1,6 @@
 import { Delaunay } from "d3-delaunay";
 
+import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { shadeColor } from "../../drawing/color";
 import { createHexGrid } from "../../drawing/grid";
 import { lerp, lerpPoint } from "../../drawing/math";
@@ -27,6 +28,7 @@ export const drawLowPoly = (scene) => {
     ]);
     const { triangles } = Delaunay.from(vertices);
 
+    fillVerticalBackdrop(scene, (ratio) => palette.getColor(lerp(0.04, 0.88, ratio)));
     for (let index = 0; index < triangles.length; index += 3) {
         const corners = [0, 1, 2].map((offset) => vertices[triangles[index + offset]]);
         const center = lerpPoint(
@@ -41,9 +43,9 @@ export const drawLowPoly = (scene) => {
         const color = palette.getColor(
             lerp(0.04, 0.88, depth) + light * lerp(0.25, 0.8, depth)
         );
-        // The facets overlap slightly, or antialiasing would leave seams between them.
+        // The overlap and the backdrop hide the seams that antialiasing leaves.
         const outline = corners.map((corner) =>
-            lerpPoint(center, corner, 1 + 12 / spacing)
+            lerpPoint(center, corner, 1 + 3 / spacing)
         );
         painter.fillPath(
             createPolygon(outline),

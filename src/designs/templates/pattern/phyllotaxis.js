@@ -1,10 +1,11 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { shadeColor } from "../../drawing/color";
+import { isNearCanvas } from "../../drawing/geometry";
 import { TAU, getPolarPoint, lerp } from "../../drawing/math";
 import { closePath, createSpline, joinPaths } from "../../drawing/path";
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
-const PETAL_COUNT = 190;
+const PETAL_COUNT = 150;
 
 /** A dahlia whose petals follow the golden angle. Size: flower radius. Weight: petal width. */
 export const drawPhyllotaxis = (scene) => {
@@ -18,8 +19,8 @@ export const drawPhyllotaxis = (scene) => {
     const createEdge = (side, scale = 1) => {
         const halfWidth = side * lerp(0.24, 0.46, weight) * scale;
         return [
-            [-1.5, 0],
-            [-1.05, halfWidth],
+            [-1.25, 0],
+            [-0.95, halfWidth],
             [-0.36, halfWidth],
             [scale - 1, 0]
         ];
@@ -45,7 +46,9 @@ export const drawPhyllotaxis = (scene) => {
         const ratio = index / PETAL_COUNT;
         const angle = rotation + index * GOLDEN_ANGLE;
         const [tipX, tipY] = getPolarPoint(x, y, flowerRadius * ratio ** 0.85, angle);
-        const scale = flowerRadius * lerp(0.025, 0.34, ratio ** 0.65);
+        const scale = flowerRadius * lerp(0.025, 0.37, ratio ** 0.65);
+        if (!isNearCanvas(scene, tipX, tipY, scale * 0.8)) continue;
+
         const tone = lerp(1, 0.17, ratio ** 0.75);
         const color = palette.getColor(tone);
         painter.withTransform({ x: tipX, y: tipY, rotation: angle, scale }, () => {

@@ -10,7 +10,7 @@ export const drawRidgelines = (scene) => {
 
     for (let index = 0; index < lineCount; index++) {
         const depth = index / (lineCount - 1);
-        const baseY = height * lerp(0.36, 1.03, depth);
+        const baseY = height * lerp(0.36, 1.1, depth);
         const spineX = width * (0.5 + meander * getNoise(depth * 1.6, 30));
         const points = sampleRange(30, (ratio) => {
             const x = ratio * width;

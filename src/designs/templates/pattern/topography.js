@@ -21,7 +21,7 @@ export const drawTopography = (scene) => {
             const color = palette.getColor(0.72 * elevation ** 1.5);
             const lineColor = mixColors(
                 color,
-                palette.getColor(0.5 + elevation),
+                palette.getColor(0.25 + 1.2 * elevation),
                 isIndexContour ? 0.8 : 0.42
             );
             painter.fillPath(path, color);
