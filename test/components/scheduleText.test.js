@@ -61,7 +61,7 @@ test.each([
 test.each([
     ["Stays as it is", {}],
     ["Stays as it is", { isSetUp: false, holdReason: "batterySaver" }],
-    ["Its only picture", { isOnlyPicture: true }],
+    ["Only picture in the album", { isOnlyPicture: true }],
     ["Paused", { holdReason: "paused", changesOnLock: true }],
     ["Paused by battery saver", { holdReason: "batterySaver" }],
     ["Next when you lock", { changesOnLock: true, nextChangeTime: getTime(12, "06:00") }],
@@ -78,7 +78,7 @@ test.each([
 test.each([
     [null, {}],
     [null, { source: null }],
-    ["Lock uses Night all week, because a time rule wins.", { source: RULE_SOURCE }],
+    ["Lock uses Night for now, because a time rule wins.", { source: RULE_SOURCE }],
     [
         "Lock uses Night until 06:00, because a time rule wins.",
         { source: RULE_SOURCE, sourceEndTime: getTime(12, "06:00") }

@@ -11,7 +11,7 @@ const getButton = (page, name) => page.getByRole("button", { name });
 
 const chooseOption = async (page, rowName, optionName) => {
     await getButton(page, rowName).click();
-    await page.getByRole("menuitem", { name: optionName }).click();
+    await page.getByRole("radio", { name: optionName }).click();
 };
 
 const getWallpaperPath = async (app) =>

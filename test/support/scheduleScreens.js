@@ -24,7 +24,7 @@ export const runDeviceEvent = async (fireDeviceEvent) => {
 
 export const chooseOption = async (rowLabel, optionLabel) => {
     await pressButton(rowLabel);
-    await pressControl("menuitem", optionLabel);
+    await pressControl("radio", optionLabel);
 };
 
 export const pickTime = ({ services }, fieldLabel, time) => {

@@ -56,9 +56,9 @@ scenario("first use", async ({ app, page, capture }) => {
     await capture("Single picture, no pictures");
     await getButton(page, "Back").click();
     await app.dispatch("deleteAlbum", albumId);
-    const night = await app.addAlbum(ALBUMS[0]);
+    const cities = await app.addAlbum(ALBUMS[0]);
     const rule = { screen: "home", start: "09:00", end: "17:00", weekdays: 0b0011111 };
-    await app.dispatch("saveTimeRule", { ...rule, albumId: night.albumId });
+    await app.dispatch("saveTimeRule", { ...rule, albumId: cities.albumId });
     await capture("Nothing resolves");
 });
 
@@ -71,13 +71,13 @@ scenario("sources and triggers", async ({ app, page, capture }) => {
     await capture("No rules");
     await getButton(page, /^Change/).click();
     await capture("Trigger");
-    await page.getByRole("menuitem", { name: /^Timer/ }).click();
+    await page.getByRole("radio", { name: /^Timer/ }).click();
     await getButton(page, /^How often/).click();
     await capture("Interval");
-    await page.getByRole("menuitem", { name: "Every 30 minutes" }).click();
+    await page.getByRole("radio", { name: "Every 30 minutes" }).click();
     await getButton(page, /Default album/).click();
     await capture("Albums");
-    await page.getByRole("menuitem", { name: /^Single picture/ }).click();
+    await page.getByRole("radio", { name: /^Single picture/ }).click();
     await page.getByRole("radio", { name: "Travels" }).click();
     await capture("Choose a single picture");
     await page.getByRole("radio", { name: "Picture 4 of 5" }).click();
@@ -119,7 +119,7 @@ scenario("time rules", async ({ app, page, capture }) => {
     await getButton(page, "Discard").click();
     await app.dispatch("chooseSource", { screens: ["lock"], albumId: albumIds.Work });
     await getButton(page, /Default album/).click();
-    await page.getByRole("menuitem", { name: /^Camera/ }).click();
+    await page.getByRole("radio", { name: /^Camera/ }).click();
     await page.getByText(/^Saved/).waitFor();
     await capture("A rule wins over the choice");
 });
@@ -168,4 +168,25 @@ scenario("holds and failures", async ({ app, page, capture }) => {
     await app.resume();
     await scrollToTop(page);
     await capture("Overdue, lock monitor stopped");
+});
+
+scenario("long names", async ({ app, page, capture }) => {
+    const name = "Summer holidays in Schleswig-Holstein 26";
+    const [{ albumId }] = await app.open({
+        route: "/schedule",
+        albums: [{ name, pictureCount: 2, screens: BOTH_SCREENS }]
+    });
+    for (const end of ["06:00", "22:00"]) {
+        const rule = {
+            screen: "home",
+            albumId,
+            start: "22:00",
+            end,
+            weekdays: 0b1010101
+        };
+        await app.dispatch("saveTimeRule", rule);
+    }
+    await capture("Long name");
+    await scrollTo(page.getByRole("img", { name: /^Today/ }));
+    await capture("Long name in rules");
 });

@@ -5,12 +5,13 @@ import { useAlbumOptions } from "./useAlbumOptions";
 const AlbumDropdown = ({
     albumId,
     noneLabel,
+    noneIcon = "image-off-outline",
     extraOptions = [],
     placeholder = "Choose an album",
     ...props
 }) => {
     const albumOptions = useAlbumOptions();
-    const noneOption = { value: null, label: noneLabel, icon: "image-off-outline" };
+    const noneOption = { value: null, label: noneLabel, icon: noneIcon };
     const options = [
         ...(noneLabel ? [noneOption] : []),
         ...albumOptions,

@@ -1,14 +1,17 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADII } from "@/theme/tokens";
+import { RADII, SPACING } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
 import Icon from "./Icon";
 import ListRow from "./ListRow";
 
 const MAX_LIST_HEIGHT = 360;
+// A short list opens at its start, because scrolling to the selection hides what is above.
+const MAX_SHORT_LIST_LENGTH = 8;
 
 /**
  * A row that opens a list of `options`, each `{ value, label, subtitle, icon, leading }`.
@@ -18,9 +21,14 @@ const MAX_LIST_HEIGHT = 360;
 const DropdownRow = ({ label, options, value, onChange, placeholder, ...props }) => {
     const colors = useColors();
     const { height: windowHeight } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
     const dropdownRef = useRef(null);
     const [position, setPosition] = useState("bottom");
     const selectedOption = options.find((option) => option.value === value);
+    const insetStyle =
+        position === "top"
+            ? { marginTop: insets.top + SPACING.lg }
+            : { marginBottom: insets.bottom + SPACING.lg };
 
     const openList = (event) => {
         const isInLowerPart = event?.nativeEvent.pageY > windowHeight * 0.55;
@@ -35,7 +43,8 @@ const DropdownRow = ({ label, options, value, onChange, placeholder, ...props })
 
     const renderItem = ({ option }) => (
         <ListRow
-            role="menuitem"
+            role="radio"
+            aria-checked={option === selectedOption}
             title={option.label}
             subtitle={option.subtitle}
             icon={option.icon}
@@ -56,13 +65,22 @@ const DropdownRow = ({ label, options, value, onChange, placeholder, ...props })
                 value={options.indexOf(selectedOption)}
                 placeholder=""
                 inverted={false}
+                autoScroll={options.length > MAX_SHORT_LIST_LENGTH}
                 dropdownPosition={position}
                 maxHeight={MAX_LIST_HEIGHT}
                 activeColor={colors.raisedSurface}
                 backgroundColor={colors.backdrop}
-                flatListProps={{ role: "menu", accessibilityLabel: label }}
+                flatListProps={{
+                    role: "radiogroup",
+                    accessibilityLabel: label,
+                    persistentScrollbar: true
+                }}
                 style={StyleSheet.absoluteFill}
-                containerStyle={[styles.list, { backgroundColor: colors.surface }]}
+                containerStyle={[
+                    styles.list,
+                    { backgroundColor: colors.surface },
+                    insetStyle
+                ]}
                 renderRightIcon={() => null}
                 renderItem={renderItem}
                 onChange={selectItem}

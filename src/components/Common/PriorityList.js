@@ -9,10 +9,18 @@ import RowGroup from "./RowGroup";
 import Text from "./Text";
 
 /**
- * Rows in winning order, under `header`. `renderRow(item, moveButtons)` gets the buttons
- * while the user reorders, and null otherwise. `itemNoun` is "rule" or "mode".
+ * Rows in winning order, between `header` and `hint`. `renderRow(item, moveButtons)` gets
+ * the buttons while the user reorders, else null. `itemNoun` is "rule" or "mode".
  */
-const PriorityList = ({ items, itemNoun, header, getItemName, renderRow, onMove }) => {
+const PriorityList = ({
+    items,
+    itemNoun,
+    hint,
+    header,
+    getItemName,
+    renderRow,
+    onMove
+}) => {
     const [isReordering, setIsReordering] = useState(false);
     const canReorder = items.length > 1;
 
@@ -43,7 +51,7 @@ const PriorityList = ({ items, itemNoun, header, getItemName, renderRow, onMove 
             {canReorder && (
                 <View style={styles.footer}>
                     <Text variant="bodySmall" color="secondaryText" style={styles.hint}>
-                        {`The higher ${itemNoun} wins`}
+                        {hint}
                     </Text>
                     <Button
                         variant="text"
@@ -66,7 +74,7 @@ const styles = StyleSheet.create({
         marginRight: -SPACING.sm,
         marginBottom: -SPACING.sm
     },
-    hint: { flex: 1, paddingLeft: SPACING.xs }
+    hint: { flex: 1, paddingLeft: SPACING.xs, paddingVertical: SPACING.sm }
 });
 
 export default PriorityList;

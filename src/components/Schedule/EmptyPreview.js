@@ -3,33 +3,38 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import Icon from "@/components/Common/Icon";
+import ScreenOverlay from "@/components/Common/ScreenOverlay";
 import Text from "@/components/Common/Text";
 import Touchable from "@/components/Common/Touchable";
-import { RADII, SPACING } from "@/theme/tokens";
-import { useColors } from "@/theme/useColors";
+import { DARK_COLORS, LIGHT_COLORS, RADII, SPACING } from "@/theme/tokens";
 import { SCREEN_NAMES } from "@/utils/screens";
+
+// It stands in for a wallpaper, so it is the same in both themes.
+const GRADIENT = {
+    colors: [DARK_COLORS.surface, DARK_COLORS.raisedSurface, LIGHT_COLORS.accent],
+    locations: [0, 0.55, 1]
+};
 
 /** Fills the preview of a screen that Wallturn has not changed yet. */
 const EmptyPreview = ({ screen, onPress }) => {
-    const colors = useColors();
     const hasAlbums = useSelector((state) => state.albums.length > 0);
     const label = hasAlbums ? "Choose an album" : "Create an album";
 
     return (
         <>
-            <LinearGradient
-                colors={[colors.surface, colors.accentContainer]}
-                style={StyleSheet.absoluteFill}
-            />
+            <LinearGradient {...GRADIENT} style={StyleSheet.absoluteFill} />
+            <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+                <ScreenOverlay screen={screen} />
+            </View>
             <Touchable
                 label={`${label} for ${SCREEN_NAMES[screen]}`}
                 onPress={onPress}
                 style={styles.content}
             >
-                <View style={[styles.circle, { backgroundColor: colors.accent }]}>
-                    <Icon name="plus" color="onAccent" />
+                <View style={styles.circle}>
+                    <Icon name="plus" color={DARK_COLORS.onAccent} />
                 </View>
-                <Text variant="labelSmall" style={styles.label}>
+                <Text variant="labelSmall" color="onPicture" style={styles.label}>
                     {label}
                 </Text>
             </Touchable>
@@ -38,6 +43,7 @@ const EmptyPreview = ({ screen, onPress }) => {
 };
 
 const styles = StyleSheet.create({
+    overlay: { opacity: 0.45 },
     content: {
         flex: 1,
         alignItems: "center",
@@ -45,7 +51,11 @@ const styles = StyleSheet.create({
         gap: SPACING.md,
         padding: SPACING.md
     },
-    circle: { padding: SPACING.lg, borderRadius: RADII.full },
+    circle: {
+        padding: SPACING.lg,
+        borderRadius: RADII.full,
+        backgroundColor: DARK_COLORS.accent
+    },
     label: { textAlign: "center" }
 });
 

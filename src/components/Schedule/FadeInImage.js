@@ -5,13 +5,21 @@ import Animated, {
     useSharedValue,
     withTiming
 } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { CROSSFADE_MS } from "@/theme/tokens";
 
 /** Fills its parent, fading in once loaded. Reanimated skips that under reduce-motion. */
-const FadeInImage = ({ uri }) => {
+const FadeInImage = ({ uri, onShown }) => {
     const opacity = useSharedValue(0);
     const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+    const startFade = () =>
+        opacity.set(
+            withTiming(1, { duration: CROSSFADE_MS }, (isFinished) => {
+                if (isFinished) scheduleOnRN(onShown);
+            })
+        );
 
     return (
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, opacityStyle]}>
@@ -20,7 +28,7 @@ const FadeInImage = ({ uri }) => {
                 accessibilityLabel=""
                 contentFit="cover"
                 cachePolicy="memory"
-                onLoad={() => opacity.set(withTiming(1, { duration: CROSSFADE_MS }))}
+                onLoad={startFade}
                 style={StyleSheet.absoluteFill}
             />
         </Animated.View>

@@ -1,5 +1,5 @@
 import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -27,10 +27,13 @@ const PictureChooser = ({ screen }) => {
         selectPicture(state, state.screens[screen].singlePictureId)
     );
     const [selectedAlbumId, setSelectedAlbumId] = useState(chosenPicture?.albumId);
+    const isClosingRef = useRef(false);
     const albumId = selectedAlbumId ?? albums[0]?.id;
 
     // Schedule shows the result, or the failure, so the render is not waited for here.
     const choosePicture = (pictureId) => {
+        if (isClosingRef.current) return;
+        isClosingRef.current = true;
         goBack();
         chooseScreenSource({ pictureId });
     };

@@ -7,6 +7,7 @@ import SectionHeader from "@/components/Common/SectionHeader";
 import { useOperation } from "@/hooks/useOperation";
 import { moveTimeRule } from "@/operations/timeRules";
 import { selectTimeRules } from "@/state/selectors/schedule";
+import { SCREEN_NAMES } from "@/utils/screens";
 
 import DayTimeline from "./DayTimeline";
 import OverlapWarnings from "./OverlapWarnings";
@@ -40,7 +41,7 @@ const TimeRuleSection = ({ screen }) => {
     return (
         <>
             <SectionHeader
-                title="Time rules"
+                title={`Time rules for ${SCREEN_NAMES[screen]}`}
                 actionLabel="Add"
                 actionIcon="plus"
                 actionAccessibilityLabel="Add time rule"
@@ -49,6 +50,7 @@ const TimeRuleSection = ({ screen }) => {
             <PriorityList
                 items={rules}
                 itemNoun="rule"
+                hint="The higher rule wins."
                 header={header}
                 getItemName={(rule) => context.albumNames[rule.albumId]}
                 renderRow={(rule, moveButtons) => (

@@ -1,9 +1,8 @@
 import { useRouter } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 
-import ClockOverlay from "@/components/Common/ClockOverlay";
-import DockOverlay from "@/components/Common/DockOverlay";
+import ScreenOverlay from "@/components/Common/ScreenOverlay";
 import Touchable from "@/components/Common/Touchable";
 import { useServices } from "@/hooks/useServices";
 import { RADII } from "@/theme/tokens";
@@ -13,6 +12,10 @@ import { SCREEN_NAMES } from "@/utils/screens";
 import CrossfadeImage from "./CrossfadeImage";
 import EmptyPreview from "./EmptyPreview";
 
+// Leaves room for the status lines and controls on a short window.
+const MAX_WINDOW_SHARE = 0.45;
+const MIN_HEIGHT = 260;
+
 /** A miniature of one screen, with the rendered file that was last set on it. */
 const WallpaperPreview = ({ screen, onChooseAlbum }) => {
     const colors = useColors();
@@ -20,14 +23,23 @@ const WallpaperPreview = ({ screen, onChooseAlbum }) => {
     const { files } = useServices();
     const { width, height } = useSelector((state) => state.session.screenSize);
     const path = useSelector((state) => state.rotation[screen].renderedPath);
-    const frameStyle = { aspectRatio: width / height, backgroundColor: colors.surface };
+    const maxHeight = Math.max(
+        MIN_HEIGHT,
+        useWindowDimensions().height * MAX_WINDOW_SHARE
+    );
+    const aspectRatio = width / height;
+    const frameStyle = {
+        aspectRatio,
+        maxWidth: maxHeight * aspectRatio,
+        backgroundColor: colors.surface
+    };
 
     return (
         <View style={[styles.frame, frameStyle]}>
             {path ? (
                 <>
                     <CrossfadeImage uri={files.getUri(path)} />
-                    {screen === "lock" ? <ClockOverlay /> : <DockOverlay />}
+                    <ScreenOverlay screen={screen} />
                     <Touchable
                         label={`View ${SCREEN_NAMES[screen]} wallpaper`}
                         onPress={() => router.push(`/viewer/current?target=${screen}`)}
@@ -42,7 +54,12 @@ const WallpaperPreview = ({ screen, onChooseAlbum }) => {
 };
 
 const styles = StyleSheet.create({
-    frame: { width: "100%", borderRadius: RADII.card, overflow: "hidden" }
+    frame: {
+        width: "100%",
+        alignSelf: "center",
+        borderRadius: RADII.card,
+        overflow: "hidden"
+    }
 });
 
 export default WallpaperPreview;

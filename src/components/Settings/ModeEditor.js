@@ -11,9 +11,10 @@ import TextField from "@/components/Common/TextField";
 import { deleteMode, saveMode } from "@/operations/modes";
 
 import ModePreview from "./ModePreview";
-import { getModeChanges, getModeErrors } from "./modeForm";
+import { getModeChanges, getModeErrors, hasAlbum } from "./modeForm";
 import { MODE_EXPLANATIONS, MODE_ICONS } from "./modeKinds";
 
+const NO_ALBUM_PROPS = { noneLabel: "Normal schedule", noneIcon: "clock-outline" };
 const MIRROR_HINT = "Lock is set to Same as Home, so it follows the Home album.";
 
 /** `initialMode` has no `id` when the mode is new. */
@@ -24,6 +25,7 @@ const ModeEditor = ({ initialMode }) => {
     const isMirrored = useSelector((state) => state.screens.lock.mirrorHome);
     const errors = getModeErrors(mode);
     const isManual = kind === "manual";
+    const shownMode = isMirrored ? { ...mode, lockAlbumId: mode.homeAlbumId } : mode;
 
     const changeMode = (changes) => setMode((current) => ({ ...current, ...changes }));
 
@@ -65,13 +67,13 @@ const ModeEditor = ({ initialMode }) => {
             <RowGroup>
                 <AlbumField
                     label="Home screen"
-                    noneLabel="Normal schedule"
+                    {...NO_ALBUM_PROPS}
                     albumId={mode.homeAlbumId}
                     onChange={(homeAlbumId) => changeMode({ homeAlbumId })}
                 />
                 <AlbumField
                     label="Lock screen"
-                    noneLabel="Normal schedule"
+                    {...NO_ALBUM_PROPS}
                     albumId={mode.lockAlbumId}
                     onChange={(lockAlbumId) => changeMode({ lockAlbumId })}
                 />
@@ -80,9 +82,7 @@ const ModeEditor = ({ initialMode }) => {
                 error={showsErrors && errors.albums}
                 hint={isMirrored && MIRROR_HINT}
             />
-            <ModePreview
-                mode={isMirrored ? { ...mode, lockAlbumId: mode.homeAlbumId } : mode}
-            />
+            {hasAlbum(shownMode) && <ModePreview mode={shownMode} />}
         </EditorScreen>
     );
 };

@@ -1,14 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import AlbumCover from "@/components/Common/AlbumCover";
-import ClockOverlay from "@/components/Common/ClockOverlay";
-import DockOverlay from "@/components/Common/DockOverlay";
+import ScreenOverlay from "@/components/Common/ScreenOverlay";
 import Text from "@/components/Common/Text";
 import { getModeAlbumId } from "@/rotation/modes";
 import { RADII, SPACING } from "@/theme/tokens";
 import { SCREENS, SCREEN_NAMES } from "@/utils/screens";
-
-const OVERLAYS = { home: <DockOverlay />, lock: <ClockOverlay /> };
 
 /** Both screens in miniature, each with the cover of the mode's album for it. */
 const ModePreview = ({ mode }) => (
@@ -18,8 +15,12 @@ const ModePreview = ({ mode }) => (
             return (
                 <View key={screen} style={styles.column}>
                     <View>
-                        <AlbumCover albumId={albumId} style={styles.cover} />
-                        {Boolean(albumId) && OVERLAYS[screen]}
+                        <AlbumCover
+                            albumId={albumId}
+                            icon={albumId ? "image-multiple-outline" : "clock-outline"}
+                            style={styles.cover}
+                        />
+                        {Boolean(albumId) && <ScreenOverlay screen={screen} />}
                     </View>
                     <Text variant="caption" color="secondaryText">
                         {SCREEN_NAMES[screen]}

@@ -27,8 +27,8 @@ export const APPEARANCE_TOPICS = [
         icon: "transition",
         title: "Crossfade",
         paragraphs: [
-            "One picture fades into the next. Android allows this only in a live wallpaper, so it asks you once to set Wallturn as yours. If you later set a wallpaper in another app, set up crossfade again.",
-            "On the lock screen it needs Android 14 or later. Without it, pictures still change, just without the fade."
+            "One picture fades into the next. Android allows this only in a live wallpaper, so it asks you once to set Wallturn as yours. If you later set a wallpaper in another app, set up crossfade again. Switching it off keeps the live wallpaper but drops the fade.",
+            "On the lock screen it needs Android 14 or later. Where it isn’t available, pictures still change, just without the fade."
         ]
     }
 ];

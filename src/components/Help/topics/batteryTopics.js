@@ -13,8 +13,8 @@ export const BATTERY_TOPICS = [
         opensBatterySettings: true,
         paragraphs: [
             "To save battery, Android decides exactly when apps may wake up. A change can be several minutes late, and later still when your phone has been lying idle.",
-            "Some phones stop background apps altogether. If changes are hours late or stop, set Wallturn’s battery use to Unrestricted (Don’t optimise on older phones) and take it off any list of sleeping apps.",
-            "After a Force stop, nothing changes until you open Wallturn again."
+            "Android also holds back apps you haven’t opened for days, and some phones stop them altogether. If changes are hours late or stop, set Wallturn’s battery use to Unrestricted (Don’t optimise on older phones) and take it off any list of sleeping apps.",
+            "After a few months unopened, Android can pause Wallturn completely. To prevent that, switch off “Pause app activity if unused” in its App info. After such a pause or a Force stop, open Wallturn to start it again."
         ]
     }
 ];

@@ -4,7 +4,8 @@ export const DATA_TOPICS = [
         title: "Back up and Restore",
         paragraphs: [
             "Back up makes one file with your albums, pictures, stars, framing, schedule and modes. Save it to a folder or share it. It has no password, so anyone who has the file can see your pictures.",
-            "Restore checks the file and asks before it replaces everything in Wallturn. If it fails, what you have now is kept. Afterwards, reselect the folders you follow."
+            "Restore checks the file and asks before it replaces everything in Wallturn. If it fails, what you have now is kept. Afterwards, reselect the folders you follow.",
+            "A backup needs about as much free space as your pictures take up, and a restore twice that."
         ]
     },
     {

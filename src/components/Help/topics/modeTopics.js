@@ -5,7 +5,7 @@ export const MODE_TOPICS = [
         paragraphs: [
             "Give one of these modes an album for Home, Lock or both, and it takes over whenever your phone is in that state. A screen left on Normal schedule isn’t affected.",
             "Charging means plugged in, even at 100%.",
-            "The switch is immediate while Wallturn is running. If Android has closed it, the switch waits for the next background check, usually 15 minutes or more."
+            "The switch is immediate while Wallturn is open, or while you use On lock or Crossfade. Otherwise it can wait for the next background check, which comes about every 15 minutes."
         ]
     },
     {

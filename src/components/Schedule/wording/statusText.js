@@ -54,7 +54,7 @@ export const describeNextChange = (status, context) => {
     if (status.holdReason) return HOLD_TEXTS[status.holdReason];
     if (status.changesOnLock) return "Next when you lock";
     if (nextChangeTime === null) {
-        return status.isOnlyPicture ? "Its only picture" : "Stays as it is";
+        return status.isOnlyPicture ? "Only picture in the album" : "Stays as it is";
     }
     return nextChangeTime <= context.now
         ? "Next change is due"
@@ -70,5 +70,5 @@ export const describeOverride = (screen, status, context) => {
     if (source.kind === "mode") return `${choice} while ${source.mode.name} is on.`;
     return sourceEndTime
         ? `${choice} until ${formatFutureTime(sourceEndTime, context)}, because a time rule wins.`
-        : `${choice} all week, because a time rule wins.`;
+        : `${choice} for now, because a time rule wins.`;
 };
