@@ -22,7 +22,7 @@ const ICONS = [
 // The phone cards of the first-run screen, which must appear without a render at start.
 const CARD_SIZE = { width: 480, height: 1000 };
 const CARD_JPEG_QUALITY = 82;
-const CARD_TEMPLATES = { left: "dunes", center: "dunes", right: "halftone" };
+const CARD_DESIGN_NAMES = { left: "Dunes", center: "Reeded Glass", right: "Malachite" };
 
 const writeAsset = (fileName, bytes) => {
     const filePath = path.join(PROJECT_DIRECTORY, "assets", fileName);
@@ -56,10 +56,8 @@ const main = async () => {
         writeAsset(fileName, image.encodeToBytes());
     }
 
-    for (const [position, template] of Object.entries(CARD_TEMPLATES)) {
-        const design = DESIGN_CATALOG.find(
-            (candidate) => candidate.template === template
-        );
+    for (const [position, name] of Object.entries(CARD_DESIGN_NAMES)) {
+        const design = DESIGN_CATALOG.find((candidate) => candidate.name === name);
         const image = renderDesign(design, CARD_SIZE);
         writeAsset(
             `first-run/${position}.jpg`,

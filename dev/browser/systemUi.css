@@ -90,3 +90,12 @@ body > div[style*="safe-area-inset-top"] {
         cursor: pointer;
     }
 }
+
+/*
+ * Android keeps the layout of a covered screen. The navigator's web build removes
+ * it, and a list that measures its cells as 0 px high then mounts all of them.
+ */
+[aria-hidden="true"][style*="display: none"] {
+    display: flex !important;
+    visibility: hidden;
+}

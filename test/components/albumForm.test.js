@@ -56,6 +56,16 @@ describe("New album", () => {
         expect(screen.getByText("2 photos picked")).toBeOnTheScreen();
     });
 
+    test("blames storage, not permission, when the picker cannot cache its copies", async () => {
+        const { services } = await openNewAlbum();
+        services.files.setFreeBytes(0);
+        services.pickers.queuePhotos(createPhotos(1));
+
+        await pressControl("radio", "Pick photos");
+
+        expect(screen.getByText("Phone storage is full")).toBeOnTheScreen();
+    });
+
     test("counts corrupt, empty and non-image files, and imports the rest", async () => {
         await openNewAlbum([
             createTruncatedPhoto(),

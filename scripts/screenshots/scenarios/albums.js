@@ -79,6 +79,12 @@ scenario("picked photos", async ({ app, page, capture }) => {
     await app.callService("files.setFreeBytes", 1000);
     await app.callService("pickers.queuePhotos", await app.createPhotos(1));
     await pressButton(page, "Add photos");
+    await capture("Storage too full to pick");
+    await pressButton(page, "Not now");
+
+    await app.callService("files.setFreeBytes", 400e6);
+    await app.callService("pickers.queuePhotos", await app.createPhotos(1));
+    await pressButton(page, "Add photos");
     await capture("Storage full");
 });
 

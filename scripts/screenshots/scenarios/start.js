@@ -19,3 +19,18 @@ scenario("start and errors", async ({ app, page, capture }) => {
     await app.relaunch();
     await capture("Stored data unreadable");
 });
+
+scenario("render error", async ({ app, page, capture, expectedMessages }) => {
+    expectedMessages.push(/getUri failed/);
+    const [{ albumId }] = await app.open({
+        albums: [{ name: "Travels", pictureCount: 1 }]
+    });
+    await page.evaluate(() => {
+        window.preview.services.files.getUri = (path) => {
+            throw new Error(`getUri failed: path=${path}`);
+        };
+    });
+
+    await app.navigate(`/albums/${albumId}`);
+    await capture("Render error");
+});

@@ -54,20 +54,15 @@ const AlbumCard = ({ album }) => {
                 ))}
             </View>
             <View style={styles.caption}>
-                <Text
-                    variant="title"
-                    color={color}
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.4}
-                >
+                <Text variant="title" color={color} numberOfLines={2}>
                     {album.name}
                 </Text>
-                <Text variant="labelSmall" color={color} maxFontSizeMultiplier={1.4}>
+                <Text variant="labelSmall" color={color}>
                     {status}
                 </Text>
                 {progress && (
                     <View style={styles.progress}>
-                        <ProgressBar {...progress} />
+                        <ProgressBar overPicture={hasCover} {...progress} />
                     </View>
                 )}
             </View>
@@ -80,9 +75,9 @@ const styles = StyleSheet.create({
     scrim: { height: "55%" },
     badges: {
         position: "absolute",
-        top: SPACING.md,
-        left: SPACING.md,
-        right: SPACING.md,
+        top: SPACING.sm,
+        left: SPACING.sm,
+        right: SPACING.sm,
         alignItems: "flex-start",
         gap: SPACING.xs
     },

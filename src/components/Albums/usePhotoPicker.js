@@ -1,21 +1,29 @@
 import { useState } from "react";
 
 import { useServices } from "@/hooks/useServices";
+import { STORAGE_RESERVE_BYTES } from "@/utils/limits";
 
 /**
  * `pickPhotos()` opens the system picker and passes a non-empty selection to `onPicked`.
- * `isDenied` is true from a rejection of the picker until the next attempt.
+ * After a rejection, `failure` is "denied" or "storageFull" until the next attempt.
  */
 export const usePhotoPicker = (onPicked) => {
-    const { pickers } = useServices();
-    const [isDenied, setIsDenied] = useState(false);
+    const { files, pickers } = useServices();
+    const [failure, setFailure] = useState(null);
+    const clearFailure = () => setFailure(null);
+
+    // The picker copies the selection into the cache, so a full disk also makes it reject.
+    const diagnoseFailure = async () => {
+        const freeBytes = await files.getFreeBytes().catch(() => Infinity);
+        setFailure(freeBytes < STORAGE_RESERVE_BYTES ? "storageFull" : "denied");
+    };
 
     const pickPhotos = async () => {
-        setIsDenied(false);
+        clearFailure();
         const photos = await pickers.pickPhotos().catch(() => null);
-        if (photos === null) setIsDenied(true);
+        if (photos === null) await diagnoseFailure();
         else if (photos.length > 0) onPicked(photos);
     };
 
-    return { pickPhotos, isDenied, clearDenial: () => setIsDenied(false) };
+    return { pickPhotos, failure, clearFailure };
 };

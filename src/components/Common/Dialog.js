@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Dialog as PaperDialog, Surface } from "react-native-paper";
+import { Surface } from "react-native-paper";
 
 import { RADII, SPACING } from "@/theme/tokens";
 
@@ -15,11 +15,13 @@ const Dialog = ({ visible, title, message, onDismiss, actions, children }) => (
         style={styles.layer}
     >
         <Surface mode="flat" elevation={3} style={styles.dialog}>
-            <PaperDialog.Title style={styles.title}>{title}</PaperDialog.Title>
             <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
             >
+                <Text role="heading" variant="title">
+                    {title}
+                </Text>
                 {Boolean(message) && <Text color="secondaryText">{message}</Text>}
                 {children}
             </ScrollView>
@@ -31,13 +33,7 @@ const Dialog = ({ visible, title, message, onDismiss, actions, children }) => (
 const styles = StyleSheet.create({
     layer: { justifyContent: "center", paddingHorizontal: SPACING.xl },
     dialog: { width: "100%", maxWidth: 440, maxHeight: "85%", borderRadius: RADII.sheet },
-    title: {
-        fontSize: 20,
-        lineHeight: 26,
-        marginTop: SPACING.xl,
-        marginBottom: SPACING.md
-    },
-    content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+    content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: 0 },
     actions: {
         flexDirection: "row",
         flexWrap: "wrap",

@@ -1,9 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";
 
-// The middle stop eases the gradient, so that it has no visible starting edge.
-const COLORS = ["rgba(0, 0, 0, 0)", "rgba(0, 0, 0, 0.2)", "rgba(0, 0, 0, 0.7)"];
-const LOCATIONS = [0, 0.3, 1];
+// White text has a contrast of 4.5:1 even over a white picture from 55% black, which
+// covers the darker half. The lighter half eases in, so that no starting edge shows.
+const OPACITIES = [0, 0.06, 0.22, 0.44, 0.56, 0.7];
+const LOCATIONS = [0, 0.12, 0.26, 0.41, 0.53, 1];
+const COLORS = OPACITIES.map((opacity) => `rgba(0, 0, 0, ${opacity})`);
 
 const TOP = { x: 0.5, y: 0 };
 const BOTTOM = { x: 0.5, y: 1 };

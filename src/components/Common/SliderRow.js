@@ -27,7 +27,9 @@ const SliderRow = ({
                 </Text>
             </View>
             <Slider
-                aria-label={label}
+                // The native slider is not a View, so Android reads no aria-* prop from it.
+                accessibilityLabel={label}
+                accessibilityValue={{ text: valueText }}
                 aria-valuetext={valueText}
                 value={value}
                 minimumValue={minimumValue}

@@ -15,7 +15,7 @@ const LoadingScreen = () => (
         <StatusBar style="light" />
         <Image source={splashIcon} accessibilityLabel="Wallturn" style={styles.icon} />
         <ActivityIndicator
-            aria-label="Loading"
+            accessibilityLabel="Loading"
             color={DARK_COLORS.accent}
             style={styles.indicator}
         />

@@ -19,6 +19,7 @@ const MessageBar = () => {
             key={message.id}
             visible
             duration={DURATION_MS}
+            icon="close"
             iconAccessibilityLabel="Dismiss message"
             onIconPress={() => dispatch(dismissMessage())}
             onDismiss={() => dispatch(dismissMessage())}

@@ -8,7 +8,7 @@ import { selectAlbumPictures } from "@/state/selectors/pictures";
 
 import ImportProgress from "../ImportProgress";
 import LargeDirectoryDialog from "../LargeDirectoryDialog";
-import PhotoPermissionDialog from "../PhotoPermissionDialog";
+import PhotoPickerDialog from "../PhotoPickerDialog";
 import EmptyAlbum from "./EmptyAlbum";
 import FilledAlbum from "./FilledAlbum";
 import { useAlbumActions } from "./useAlbumActions";
@@ -48,7 +48,7 @@ const AlbumDetail = ({ album }) => {
             ) : (
                 <EmptyAlbum {...contentProps} />
             )}
-            <PhotoPermissionDialog {...actions.photoPicker} />
+            <PhotoPickerDialog {...actions.photoPicker} />
             <LargeDirectoryDialog {...dialogProps} />
         </>
     );

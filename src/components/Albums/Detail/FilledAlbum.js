@@ -13,13 +13,17 @@ import SelectionHeader from "./SelectionHeader";
 import { useSelection } from "./useSelection";
 
 const HERO_WINDOW_SHARE = 0.36;
+const MIN_HERO_HEIGHT = 270;
 // The height of the badges, name and counts at the bottom of the cover, in dp.
 const HERO_TEXT_HEIGHT = 100;
 
 const FilledAlbum = ({ album, pictures, actions, isImporting, footer }) => {
     const colors = useColors();
     const { top } = useSafeAreaInsets();
-    const heroHeight = useWindowDimensions().height * HERO_WINDOW_SHARE;
+    const heroHeight = Math.max(
+        useWindowDimensions().height * HERO_WINDOW_SHARE,
+        MIN_HERO_HEIGHT
+    );
     const selection = useSelection();
     const [isScrolled, setIsScrolled] = useState(false);
     const isSelecting = selection.selectedIds !== null;

@@ -36,7 +36,7 @@ const DirectoryRow = ({ album, directory, error, isMeasuring, disabled, onPress 
                         title="Counting pictures…"
                         trailing={
                             <ActivityIndicator
-                                aria-label="Counting"
+                                accessibilityLabel="Counting"
                                 color={colors.accent}
                             />
                         }

@@ -9,14 +9,18 @@ import { formatCount } from "@/utils/format";
 
 import PhotoStrip from "../PhotoStrip";
 
-const PickedPhotos = ({ photos, disabled, onAdd, onClear }) => {
+const PickedPhotos = ({ photos, isNewAlbum, disabled, onAdd, onClear }) => {
     if (photos.length === 0) {
         return (
             <RowGroup>
                 <ListRow
                     icon="image-plus-outline"
                     title="Choose photos"
-                    subtitle="You can also add them later"
+                    subtitle={
+                        isNewAlbum
+                            ? "You can also add them later"
+                            : "They’re added when you save"
+                    }
                     disabled={disabled}
                     onPress={onAdd}
                 />

@@ -3,7 +3,7 @@ import ButtonRow from "@/components/Common/ButtonRow";
 import SectionHeader from "@/components/Common/SectionHeader";
 
 import LargeDirectoryDialog from "../LargeDirectoryDialog";
-import PhotoPermissionDialog from "../PhotoPermissionDialog";
+import PhotoPickerDialog from "../PhotoPickerDialog";
 import { useDirectoryPicker } from "../useDirectoryPicker";
 import { usePhotoPicker } from "../usePhotoPicker";
 import DirectoryRow from "./DirectoryRow";
@@ -53,6 +53,7 @@ const SourceSection = ({ album, albumDraft, directoryError, disabled }) => {
             {isPicked && (
                 <PickedPhotos
                     photos={draft.photos}
+                    isNewAlbum={!album}
                     disabled={disabled}
                     onAdd={photoPicker.pickPhotos}
                     onClear={clearPhotos}
@@ -74,7 +75,7 @@ const SourceSection = ({ album, albumDraft, directoryError, disabled }) => {
                     onPress={directoryPicker.pickDirectory}
                 />
             )}
-            <PhotoPermissionDialog {...photoPicker} />
+            <PhotoPickerDialog {...photoPicker} />
             <LargeDirectoryDialog {...directoryPicker.dialogProps} />
         </>
     );

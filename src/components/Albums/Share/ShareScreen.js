@@ -56,7 +56,7 @@ const ShareScreen = () => {
             }
         >
             <PhotoStrip photos={photos} />
-            <SectionHeader title="Choose an album" />
+            <SectionHeader title="To album" />
             <AlbumChoices onSelect={addToAlbum} />
         </Screen>
     );
