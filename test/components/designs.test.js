@@ -337,17 +337,34 @@ describe("useDesignPicture", () => {
         expect(createRecorder).toHaveBeenCalledTimes(1);
     });
 
-    test("pauses after a recording for as long as it took", () => {
+    test("pauses after an update that overran its frame", () => {
+        const getTime = jest.spyOn(performance, "now").mockReturnValue(0);
         const { result, rerender } = renderPictureHook();
-        jest.spyOn(performance, "now").mockReturnValueOnce(0).mockReturnValue(80);
         runTimers();
         const firstPicture = result.current;
-
         rerender({ ...DESIGN, size: 1 });
-        act(() => jest.advanceTimersByTime(79));
+
+        getTime.mockReturnValue(100);
+        runTimers();
         expect(result.current).toBe(firstPicture);
 
-        act(() => jest.advanceTimersByTime(1));
+        getTime.mockReturnValue(200);
+        runTimers();
+        expect(result.current).not.toBe(firstPicture);
+    });
+
+    test("resumes within a second of a long stay in the background", () => {
+        const getTime = jest.spyOn(performance, "now").mockReturnValue(0);
+        const { result, rerender } = renderPictureHook();
+        runTimers();
+        const firstPicture = result.current;
+        getTime.mockReturnValue(60000);
+        runTimers();
+
+        rerender({ ...DESIGN, size: 1 });
+        getTime.mockReturnValue(61000);
+        runTimers();
+
         expect(result.current).not.toBe(firstPicture);
     });
 

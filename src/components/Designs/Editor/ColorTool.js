@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
 
 import Button from "@/components/Common/Button";
@@ -9,9 +9,11 @@ import { RADII, SPACING, TOUCH_TARGET } from "@/theme/tokens";
 import ColorCodeDialog from "./ColorCodeDialog";
 
 const THUMB_SIZE = 28;
+const SHADES_WINDOW_SHARE = 0.14;
 
 /** Edits one colour. Without `onRemove` the colour cannot be removed. */
 const ColorTool = ({ color, onChange, onRemove, onDone }) => {
+    const shadesHeight = Math.round(useWindowDimensions().height * SHADES_WINDOW_SHARE);
     const pickerRef = useRef(null);
     // The picker is uncontrolled: `color` lags behind a drag and would pull the thumb back.
     const [initialColor] = useState(color);
@@ -37,7 +39,7 @@ const ColorTool = ({ color, onChange, onRemove, onDone }) => {
             >
                 <Panel1
                     accessibilityLabel="Saturation and brightness"
-                    style={styles.shades}
+                    style={{ height: shadesHeight, borderRadius: RADII.tile }}
                 />
                 <HueSlider accessibilityLabel="Hue" style={styles.hues} />
             </ColorPicker>
@@ -71,7 +73,6 @@ const ColorTool = ({ color, onChange, onRemove, onDone }) => {
 
 const styles = StyleSheet.create({
     picker: { gap: SPACING.sm },
-    shades: { height: 120, borderRadius: RADII.tile },
     hues: { borderRadius: RADII.tile },
     actions: {
         flexDirection: "row",

@@ -36,7 +36,7 @@ const PaletteOption = ({ palette, isSelected, onPress }) => {
 
 const styles = StyleSheet.create({
     option: {
-        minWidth: 96,
+        minWidth: 84,
         alignItems: "center",
         gap: SPACING.xs,
         padding: 6,
