@@ -21,7 +21,7 @@ scenario("framer", async ({ app, page, capture }) => {
     const center = await getCenter(page.getByTestId("frame"));
     await pinch(page, { center, fromDistance: 80, toDistance: 240 });
     await clickButton("Show move buttons");
-    await capture("Dock guide, zoomed, move buttons");
+    await capture("Dock guide, zoomed");
 
     await clickButton("Hide move buttons");
     await clickButton("Reset");

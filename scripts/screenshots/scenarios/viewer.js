@@ -59,4 +59,8 @@ scenario("current wallpapers", async ({ app, page, capture }) => {
 
     await page.getByRole("button", { name: "Next picture" }).click();
     await capture("Current Lock");
+
+    await page.getByRole("img", { name: /^Lock screen, picture/ }).click();
+    await page.getByRole("button", { name: "Effects" }).waitFor({ state: "hidden" });
+    await capture("Current Lock, controls hidden");
 });

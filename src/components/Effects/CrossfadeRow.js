@@ -1,11 +1,14 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import Button from "@/components/Common/Button";
 import ConfirmDialog from "@/components/Common/ConfirmDialog";
 import ListRow from "@/components/Common/ListRow";
+import Switch from "@/components/Common/Switch";
 import SwitchRow from "@/components/Common/SwitchRow";
 import { useOperation } from "@/hooks/useOperation";
 import { useServices } from "@/hooks/useServices";
+import { SPACING } from "@/theme/tokens";
 import { SCREEN_NAMES } from "@/utils/screens";
 
 import { useCrossfadeStatus } from "./useCrossfadeStatus";
@@ -41,25 +44,35 @@ const CrossfadeRow = ({ screen, value, onSave }) => {
         );
     }
 
-    const setupButton = (
-        <Button
-            variant="text"
-            label="Set up"
-            accessibilityLabel="Set up crossfade"
-            onPress={() => setIsDialogVisible(true)}
-        />
+    const setupControls = (
+        <View style={styles.controls}>
+            <Button
+                variant="text"
+                label="Set up"
+                accessibilityLabel="Set up crossfade"
+                onPress={() => setIsDialogVisible(true)}
+            />
+            <Switch label="Crossfade" value={value} onValueChange={changeValue} />
+        </View>
     );
 
     return (
         <>
-            <SwitchRow
-                compact
-                title="Crossfade"
-                subtitle={isSetupPending ? "Not set up yet" : undefined}
-                action={isSetupPending && setupButton}
-                value={value}
-                onValueChange={changeValue}
-            />
+            {isSetupPending ? (
+                <ListRow
+                    compact
+                    title="Crossfade"
+                    subtitle="Not set up yet"
+                    trailing={setupControls}
+                />
+            ) : (
+                <SwitchRow
+                    compact
+                    title="Crossfade"
+                    value={value}
+                    onValueChange={changeValue}
+                />
+            )}
             <ConfirmDialog
                 visible={isDialogVisible}
                 title="Set up crossfade"
@@ -71,5 +84,10 @@ const CrossfadeRow = ({ screen, value, onSave }) => {
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    // Cancels the padding of Switch, so that it lines up with the rows above.
+    controls: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.sm }
+});
 
 export default CrossfadeRow;

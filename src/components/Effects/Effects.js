@@ -6,8 +6,6 @@ import { useSelector } from "react-redux";
 
 import ClockOverlay from "@/components/Common/ClockOverlay";
 import DockOverlay from "@/components/Common/DockOverlay";
-import Header from "@/components/Common/Header";
-import IconButton from "@/components/Common/IconButton";
 import Screen from "@/components/Common/Screen";
 import FadingLayer from "@/components/Viewer/FadingLayer";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
@@ -16,6 +14,7 @@ import { CENTERED_CROP } from "@/rendering/cropGeometry";
 import { DOCK_ZONE } from "@/rendering/screenZones";
 import { SCREEN_NAMES } from "@/utils/screens";
 
+import EffectsHeader from "./EffectsHeader";
 import EffectsPanel from "./EffectsPanel";
 import WallpaperPreview from "./WallpaperPreview";
 import { usePreviewImage } from "./usePreviewImage";
@@ -62,17 +61,9 @@ const Effects = ({ screen }) => {
             </Pressable>
             {areControlsVisible && (
                 <FadingLayer>
-                    <Header
-                        overPicture
+                    <EffectsHeader
                         title={`${SCREEN_NAMES[screen]} screen effects`}
-                        actions={
-                            <IconButton
-                                icon="eye-outline"
-                                label="See the full preview"
-                                color="onPicture"
-                                onPress={() => setAreControlsVisible(false)}
-                            />
-                        }
+                        onHideControls={() => setAreControlsVisible(false)}
                     />
                     <View
                         style={[styles.panelArea, screen === "home" && styles.aboveDock]}

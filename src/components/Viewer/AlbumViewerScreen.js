@@ -36,7 +36,7 @@ const AlbumViewerScreen = () => {
         return (
             <NoPictureScreen
                 title="No pictures left"
-                message="Add photos to an album to see them here."
+                message="Add photos to see them here."
             />
         );
     }

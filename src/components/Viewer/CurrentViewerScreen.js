@@ -49,8 +49,9 @@ const CurrentViewerScreen = () => {
             isZoomed={isZoomed}
             missingMessage="It comes back with the next change of wallpaper."
         >
-            {!isZoomed && screen === "lock" && <ClockOverlay />}
-            {!isZoomed && screen === "home" && !areControlsVisible && <DockOverlay />}
+            {!isZoomed &&
+                !areControlsVisible &&
+                (screen === "lock" ? <ClockOverlay /> : <DockOverlay />)}
         </PicturePage>
     );
 

@@ -39,7 +39,7 @@ const SetNowSheet = ({ visible, note, getPictureId, onDismiss }) => {
     const [errorMessage, setErrorMessage] = useState(null);
     const isBusy = pendingTarget !== null;
     const durationText = shouldKeep
-        ? "It stays until you choose something else."
+        ? "It stays, unless a time rule or mode takes over."
         : "It stays until the next change.";
 
     const closeSheet = () => {
@@ -79,7 +79,7 @@ const SetNowSheet = ({ visible, note, getPictureId, onDismiss }) => {
                 <SwitchRow
                     icon="pin-outline"
                     title="Keep this picture"
-                    subtitle="In place of the default album. Time rules and modes still apply."
+                    subtitle="Replaces the default album"
                     value={shouldKeep}
                     disabled={isBusy}
                     onValueChange={setShouldKeep}

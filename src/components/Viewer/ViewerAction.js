@@ -6,7 +6,7 @@ import Touchable from "@/components/Common/Touchable";
 import { DISABLED_OPACITY, RADII, SPACING } from "@/theme/tokens";
 
 // Four labels share 320 dp, and a word must not break.
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 1.3;
 
 const ViewerAction = ({ icon, label, isSelected = false, disabled = false, onPress }) => (
     <Touchable
@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: SPACING.xs,
         paddingVertical: SPACING.md,
+        paddingHorizontal: SPACING.sm,
         borderRadius: RADII.tile
     },
     disabled: { opacity: DISABLED_OPACITY },

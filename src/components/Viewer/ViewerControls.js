@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
         gap: SPACING.xs,
         pointerEvents: "box-none"
     },
-    scrim: { height: "180%" },
+    scrim: { height: "140%" },
     actions: {
         flexDirection: "row",
         width: "100%",
