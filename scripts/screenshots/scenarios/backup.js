@@ -68,3 +68,29 @@ scenario("back up and restore", async ({ app, page, capture }) => {
         await pressButton("OK");
     }
 });
+
+scenario("restore on a new phone", async ({ app, page, capture }) => {
+    const pressButton = (name) => page.getByRole("button", { name, exact: true }).click();
+    const [{ albumId }] = await app.open({ route: "/settings", albums: [ALBUMS[0]] });
+    const { pictures } = await app.getState();
+    await app.callService("files.remove", pictures[albumId][0][3].localPath);
+    await pressButton(/^Back up/);
+    await pressButton(/^Share/);
+    await page.getByText("Backup created").waitFor();
+    await capture("Picture left out");
+    await pressButton("OK");
+
+    const [backupFile] = await app.callService("sharing.getSharedFiles");
+    await app.dispatch("deleteAlbum", albumId);
+    await app.navigate("/");
+    await app.callService("pickers.queueBackupFile", backupFile);
+    await pressButton("Restore a backup");
+    await page.getByText("Restore this backup?").waitFor();
+    await capture("First restore");
+    await app.callService("files.pauseCalls", "move");
+    await pressButton("Restore");
+    await capture("Restoring");
+    await app.callService("files.resumeCalls");
+    await page.getByText("Backup restored").waitFor();
+    await capture("Restored");
+});
