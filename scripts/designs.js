@@ -39,17 +39,22 @@ const OPTIONS = {
     },
     help: { type: "boolean" }
 };
-const THUMBNAIL_SIZE = { width: 216, height: 480 };
+const CELL_SIZE = { width: 216, height: 480 };
 const FULL_SIZE = { width: 1080, height: 2400 };
-const GRID_LAYOUT = { cellSize: THUMBNAIL_SIZE, columnCount: 10, rowCount: 3 };
+const GRID_LAYOUT = { cellSize: CELL_SIZE, columnCount: 10, rowCount: 3 };
 const FULL_LAYOUT = { cellSize: FULL_SIZE, columnCount: 4, rowCount: 1 };
 
 /** Returns each template's first catalog design, or a default for one that has none yet. */
 const getTemplateDesigns = ({ TEMPLATES, DESIGN_CATALOG, PALETTES }) =>
     Object.entries(TEMPLATES).flatMap(([family, templates]) =>
         Object.keys(templates).map((template) => ({
-            ...{ name: "Default", family, template, colors: PALETTES[0].colors },
-            ...{ size: 0.5, weight: 0.5, seed: 1 },
+            name: "Default",
+            family,
+            template,
+            colors: PALETTES[0].colors,
+            size: 0.5,
+            weight: 0.5,
+            seed: 1,
             ...DESIGN_CATALOG.find((design) => design.template === template)
         }))
     );
@@ -80,7 +85,10 @@ const main = async () => {
         throw new Error("No template matches --family and --template");
 
     if (view === "timings") {
-        const sizes = { thumbnailSize: THUMBNAIL_SIZE, fullSize: FULL_SIZE };
+        const { getThumbnailSize } = loadModule(
+            "src/operations/designs/thumbnailFiles.js"
+        );
+        const sizes = { thumbnailSize: getThumbnailSize(FULL_SIZE), fullSize: FULL_SIZE };
         return console.table(
             designs.map((design) => measureDesign(renderDesign, design, sizes))
         );

@@ -38,7 +38,7 @@ const interpolateSpline = (before, start, end, after, ratio) => {
  * Returns a function from a position in 0..1 (clamped) to an opaque color. It follows a
  * Catmull-Rom spline, because linear segments show a Mach band at every stop.
  */
-export const createRamp = (colors) => {
+const createRamp = (colors) => {
     const lastIndex = colors.length - 1;
 
     return (position) => {
