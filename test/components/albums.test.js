@@ -15,7 +15,7 @@ import {
 } from "../support/albumScreens";
 import { createFakeServices } from "../support/fakeServices";
 import { createPhotos, createTruncatedPhoto } from "../support/photos";
-import { renderApp } from "../support/renderApp";
+import { flushUpdates, renderApp } from "../support/renderApp";
 import { addTestAlbum, createTestStore } from "../support/testStore";
 
 // The native module mock of jest-expo has no Android haptics.
@@ -118,6 +118,7 @@ describe("New album", () => {
 
         await pressButton("Cancel");
         services.images.resumeCalls();
+        await flushUpdates();
 
         expect(await screen.findByText("Stopped adding pictures")).toBeOnTheScreen();
         expect(getCellLabels()).toHaveLength(2);
@@ -130,6 +131,7 @@ describe("New album", () => {
 
         await pressButton("Back");
         services.images.resumeCalls();
+        await flushUpdates();
 
         expect(
             await screen.findByRole("button", { name: "Night, 3 pictures" })
@@ -314,6 +316,19 @@ describe("picked album", () => {
 });
 
 describe("followed album", () => {
+    test("reports a failed Add photos beside lost access", async () => {
+        const testApp = await createTestStore();
+        const albumId = await addFollowedAlbum(testApp, createPhotos(1));
+        testApp.services.directories.revokeAccess("Camera");
+        await openAlbum(testApp, albumId);
+        testApp.services.pickers.queuePhotos([createTruncatedPhoto()]);
+
+        await pressButton("More actions");
+        await pressButton("Add photos");
+
+        expect(await screen.findByText(/^1 file was skipped/)).toBeOnTheScreen();
+    });
+
     test("keeps showing the skipped count after the result is dismissed", async () => {
         const testApp = await createTestStore();
         const video = { name: "clip.mp4", bytes: new Uint8Array(4) };

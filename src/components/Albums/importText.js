@@ -6,7 +6,7 @@ const STOP_NOTICES = {
     storageFull: {
         tone: "error",
         title: "Phone storage is full",
-        advice: "Free up some space to add the rest."
+        advice: "Free up some space, then try again."
     },
     libraryFull: {
         tone: "error",
