@@ -1,12 +1,14 @@
-import { BlendMode, Skia, TileMode } from "@shopify/react-native-skia";
+import { Skia, TileMode } from "@shopify/react-native-skia";
 
-import { drawImage } from "./drawImage";
+import { drawEnlarged, drawEnlargedByRowPairs } from "./drawEnlarged";
 import { renderImage, runWithDisposal } from "./skiaResources";
 
 const REFERENCE_SHORT_EDGE = 1080;
 // At this sigma in pixels, scaling the blurred image back up is not visible. Skia rounds
 // sigma to a box width; 3.7 rounds closer to a full-resolution blur than 4 does.
 const REDUCED_SIGMA = 3.7;
+// From this sigma, copying a row is off by about 3 of 255 levels on a black-white edge.
+const ROW_PAIR_SIGMA = 16;
 
 /**
  * Fills `size` with blurred content, computed at reduced resolution. `blur` is the sigma
@@ -41,9 +43,6 @@ export const drawBlurred = (canvas, { size, blur, drawContent, drawOverlay }) =>
             })
         );
 
-        drawImage(canvas, {
-            image: blurredImage,
-            rect: { x: 0, y: 0, ...size },
-            blendMode: BlendMode.Src
-        });
+        const draw = sigma >= ROW_PAIR_SIGMA ? drawEnlargedByRowPairs : drawEnlarged;
+        draw(canvas, { image: blurredImage, size });
     });

@@ -172,6 +172,18 @@ describe("effects", () => {
         expect(getColors(bitmap)).toEqual([String(WHITE)]);
     });
 
+    test("a blurred copy fills the last row of an odd screen height", () => {
+        const options = {
+            screenSize: { width: 320, height: 801 },
+            crop: { fit: "blurFit" }
+        };
+
+        const bitmap = renderBitmap(createHalvedPicture("white", "white"), options);
+
+        const lastRow = { x: 0, y: 800, width: 320, height: 1 };
+        expect(getColors(bitmap, lastRow)).toEqual(["204,204,204,255"]);
+    });
+
     test("blur takes no colour from outside the crop", () => {
         const bitmap = renderBitmap(createHalvedPicture("red", "blue"), {
             crop: { offsetX: -108 / 372 },
@@ -181,24 +193,29 @@ describe("effects", () => {
         expect(getColors(bitmap)).toEqual(["255,0,0,255"]);
     });
 
-    test("blur at reduced resolution matches a full-resolution blur", () => {
-        const screenSize = { width: 540, height: 540 };
-        const picture = createPicture({
-            ...screenSize,
-            draw: (canvas) => drawColorGrid(canvas, screenSize)
-        });
-        const paint = Skia.Paint();
-        paint.setImageFilter(Skia.ImageFilter.MakeBlur(12.5, 12.5, TileMode.Clamp));
-        const expectedBitmap = readBitmap(
-            renderImage(screenSize, (canvas) =>
-                canvas.drawImage(decodeImage(picture), 0, 0, paint)
-            )
-        );
+    test.each([
+        [{ width: 540, height: 540 }, 12.5],
+        [{ width: 756, height: 757 }, 17.5]
+    ])(
+        "blur 25 at %j matches a full-resolution blur of sigma %d",
+        (screenSize, sigma) => {
+            const picture = createPicture({
+                ...screenSize,
+                draw: (canvas) => drawColorGrid(canvas, screenSize)
+            });
+            const paint = Skia.Paint();
+            paint.setImageFilter(Skia.ImageFilter.MakeBlur(sigma, sigma, TileMode.Clamp));
+            const expectedBitmap = readBitmap(
+                renderImage(screenSize, (canvas) =>
+                    canvas.drawImage(decodeImage(picture), 0, 0, paint)
+                )
+            );
 
-        const bitmap = renderBitmap(picture, { screenSize, effects: { blur: 25 } });
+            const bitmap = renderBitmap(picture, { screenSize, effects: { blur: 25 } });
 
-        expect(getMeanDifference(bitmap, expectedBitmap)).toBeLessThan(2);
-    });
+            expect(getMeanDifference(bitmap, expectedBitmap)).toBeLessThan(2);
+        }
+    );
 
     describe.each([0, 25])("with blur %d, the clock shade", (blur) => {
         const effects = { darken: 40, clockShadeOnly: true, blur };
@@ -244,7 +261,7 @@ describe("input and output", () => {
         );
     });
 
-    test("disposes every Skia object", () => {
+    test.each([0, 25])("disposes every Skia object with blur %d", (blur) => {
         const picture = createHalvedPicture("red", "blue");
         const disposeSpies = [];
         const spyOnFactory = (owner, name) => {
@@ -261,14 +278,16 @@ describe("input and output", () => {
         spyOnFactory(Skia, "Paint");
         spyOnFactory(Skia.Data, "fromBytes");
         spyOnFactory(Skia.Image, "MakeImageFromEncoded");
+        spyOnFactory(Skia.Image, "MakeImage");
         spyOnFactory(Skia.Surface, "Make");
         spyOnFactory(Skia.Shader, "MakeLinearGradient");
         spyOnFactory(Skia.ImageFilter, "MakeBlur");
         spyOnFactory(Skia.ColorFilter, "MakeMatrix");
 
         renderBytes(picture, {
+            screenSize: { width: 320, height: 320 },
             crop: { fit: "blurFit" },
-            effects: { darken: 40, blur: 25, grayscale: true, clockShadeOnly: true }
+            effects: { darken: 40, blur, grayscale: true, clockShadeOnly: true }
         });
 
         const callCounts = new Set(disposeSpies.map((spy) => spy.mock.calls.length));
