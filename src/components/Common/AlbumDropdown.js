@@ -14,8 +14,8 @@ const AlbumDropdown = ({
     const noneOption = { value: null, label: noneLabel, icon: noneIcon };
     const options = [
         ...(noneLabel ? [noneOption] : []),
-        ...albumOptions,
-        ...extraOptions
+        ...extraOptions,
+        ...albumOptions
     ];
     const hasValue = options.some(({ value }) => value === albumId);
 

@@ -9,7 +9,7 @@ import { useColors } from "@/theme/useColors";
 import Icon from "./Icon";
 import ListRow from "./ListRow";
 
-const MAX_LIST_HEIGHT = 360;
+const MAX_LIST_HEIGHT = 424;
 // A short list opens at its start, because scrolling to the selection hides what is above.
 const MAX_SHORT_LIST_LENGTH = 8;
 

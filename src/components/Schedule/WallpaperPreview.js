@@ -28,38 +28,35 @@ const WallpaperPreview = ({ screen, onChooseAlbum }) => {
         useWindowDimensions().height * MAX_WINDOW_SHARE
     );
     const aspectRatio = width / height;
-    const frameStyle = {
-        aspectRatio,
-        maxWidth: maxHeight * aspectRatio,
-        backgroundColor: colors.surface
-    };
+    const frameStyle = { aspectRatio, backgroundColor: colors.surface };
 
+    // Separate views, because Yoga applies aspectRatio before maxWidth.
     return (
-        <View style={[styles.frame, frameStyle]}>
-            {path ? (
-                <>
-                    <CrossfadeImage uri={files.getUri(path)} />
-                    <ScreenOverlay screen={screen} />
-                    <Touchable
-                        label={`View ${SCREEN_NAMES[screen]} wallpaper`}
-                        onPress={() => router.push(`/viewer/current?target=${screen}`)}
-                        style={StyleSheet.absoluteFill}
-                    />
-                </>
-            ) : (
-                <EmptyPreview screen={screen} onPress={onChooseAlbum} />
-            )}
+        <View style={[styles.bounds, { maxWidth: maxHeight * aspectRatio }]}>
+            <View style={[styles.frame, frameStyle]}>
+                {path ? (
+                    <>
+                        <CrossfadeImage uri={files.getUri(path)} />
+                        <ScreenOverlay screen={screen} />
+                        <Touchable
+                            label={`View ${SCREEN_NAMES[screen]} wallpaper`}
+                            onPress={() =>
+                                router.push(`/viewer/current?target=${screen}`)
+                            }
+                            style={StyleSheet.absoluteFill}
+                        />
+                    </>
+                ) : (
+                    <EmptyPreview screen={screen} onPress={onChooseAlbum} />
+                )}
+            </View>
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    frame: {
-        width: "100%",
-        alignSelf: "center",
-        borderRadius: RADII.card,
-        overflow: "hidden"
-    }
+    bounds: { width: "100%", alignSelf: "center" },
+    frame: { width: "100%", borderRadius: RADII.card, overflow: "hidden" }
 });
 
 export default WallpaperPreview;

@@ -26,7 +26,7 @@ const ModeSection = () => {
             <PriorityList
                 items={modes}
                 itemNoun="mode"
-                hint="A mode takes over from your schedule. The higher one wins."
+                hint="Modes override your schedule, and the higher mode wins."
                 getItemName={(mode) => mode.name}
                 renderRow={(mode, moveButtons) => (
                     <ModeRow mode={mode} moveButtons={moveButtons} />
