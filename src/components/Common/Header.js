@@ -25,7 +25,7 @@ const Header = ({
 
     return (
         <View style={[{ paddingTop: top }, overPicture && styles.floating]}>
-            {overPicture && <Scrim edge="top" style={styles.scrim} />}
+            {overPicture && <Scrim soft edge="top" style={styles.scrim} />}
             <View style={styles.bar}>
                 <IconButton
                     icon={navigationIcon}
@@ -53,7 +53,7 @@ const Header = ({
 
 const styles = StyleSheet.create({
     floating: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
-    scrim: { height: "160%" },
+    scrim: { height: "210%" },
     bar: {
         flexDirection: "row",
         alignItems: "center",
