@@ -8,9 +8,9 @@ import { MAX_ALBUM_COUNT } from "@/utils/limits";
 import { parseName } from "@/utils/names";
 import { PICTURES_DIRECTORY, getParentDirectory } from "@/utils/paths";
 
-import { assertBelowLimit } from "./assertBelowLimit";
 import { cancelImport } from "./import/runImport";
 import { commitLibraryChange, runLibraryTransaction } from "./libraryTransaction";
+import { assertAlbumExists, assertBelowLimit } from "./preconditions";
 import { applyEdit } from "./wallpaper/applyEdit";
 
 const getSourceFields = (directory) => ({
@@ -26,8 +26,9 @@ export const releaseUnusedDirectory =
         const isFollowed = selectAlbums(getState()).some(
             (album) => album.folderUri === folderUri
         );
-        if (folderUri && !isFollowed)
+        if (folderUri && !isFollowed) {
             await directories.release(folderUri).catch(logError);
+        }
     };
 
 /** Returns a valid album that is not stored yet. `directory` is a `pickDirectory` result. */
@@ -55,6 +56,7 @@ export const createAlbum = (options) => async (dispatch) => {
 export const updateAlbum =
     ({ albumId, name, order, directory }) =>
     async (dispatch, getState) => {
+        assertAlbumExists(getState(), albumId);
         const album = selectAlbum(getState(), albumId);
         const changes = {
             name: parseName(name ?? album.name),

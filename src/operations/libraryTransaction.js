@@ -39,8 +39,9 @@ export const runLibraryTransaction =
             const journalPath = `${JOURNAL_DIRECTORY}/${random.createId()}`;
             const obsoletePaths = [];
             const removeObsoleteFiles = async () => {
-                for (const path of [...obsoletePaths, journalPath])
+                for (const path of [...obsoletePaths, journalPath]) {
                     await files.remove(path);
+                }
             };
 
             await files.writeText(journalPath, "");

@@ -9,7 +9,7 @@ import {
 import { MAX_MANUAL_MODE_COUNT } from "@/utils/limits";
 import { parseName } from "@/utils/names";
 
-import { assertBelowLimit } from "./assertBelowLimit";
+import { assertAlbumExists, assertBelowLimit } from "./preconditions";
 import { applyEdit } from "./wallpaper/applyEdit";
 
 const selectManualModes = (state) => state.modes.filter(({ kind }) => kind === "manual");
@@ -23,6 +23,8 @@ export const saveMode =
     async (dispatch, getState, { services: { random } }) => {
         const mode = { ...changes, id: id ?? random.createId() };
         if (!id || "name" in changes) mode.name = parseName(changes.name);
+        assertAlbumExists(getState(), mode.homeAlbumId);
+        assertAlbumExists(getState(), mode.lockAlbumId);
         if (!id) {
             const modeCount = selectManualModes(getState()).length;
             assertBelowLimit(modeCount, MAX_MANUAL_MODE_COUNT, "modes of your own");

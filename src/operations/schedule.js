@@ -6,6 +6,7 @@ import { changeSettings } from "@/state/reducers/settingsReducer";
 import { selectCurrentPicture } from "@/state/selectors/rotation";
 import { selectSource } from "@/state/selectors/schedule";
 
+import { assertAlbumExists, assertPictureExists } from "./preconditions";
 import { applyEdit } from "./wallpaper/applyEdit";
 import { runChangeJob } from "./wallpaper/changeJob";
 import { advanceScreen, applyDueChange } from "./wallpaper/screenChanges";
@@ -33,7 +34,9 @@ const showChosenSource =
  */
 export const chooseSource =
     ({ screens, albumId = null, pictureId = null }) =>
-    async (dispatch) => {
+    async (dispatch, getState) => {
+        assertAlbumExists(getState(), albumId);
+        assertPictureExists(getState(), pictureId);
         await dispatch(commit(setSource({ screens, albumId, pictureId })));
         const manualChanges = Object.fromEntries(
             screens.map((screen) => [

@@ -8,7 +8,7 @@ import {
 import { UserFacingError } from "@/utils/errors";
 import { MAX_TIME_RULE_COUNT } from "@/utils/limits";
 
-import { assertBelowLimit } from "./assertBelowLimit";
+import { assertAlbumExists, assertBelowLimit } from "./preconditions";
 import { applyEdit } from "./wallpaper/applyEdit";
 
 /** Returns the on-screen error for each invalid field of a rule. */
@@ -35,12 +35,14 @@ export const saveTimeRule =
                 userMessage
             });
         }
-        if (!id)
+        assertAlbumExists(getState(), albumId);
+        if (!id) {
             assertBelowLimit(
                 getState().timeRules.length,
                 MAX_TIME_RULE_COUNT,
                 "time rules"
             );
+        }
         await dispatch(applyEdit(commit(id ? changeTimeRule(rule) : addTimeRule(rule))));
         return rule.id;
     };

@@ -1,8 +1,11 @@
-import { deleteAlbum } from "@/operations/albums";
+import { deleteAlbum, updateAlbum } from "@/operations/albums";
+import { saveMode } from "@/operations/modes";
 import { removePictures, savePictureCrop } from "@/operations/pictures";
 import { chooseSource } from "@/operations/schedule";
+import { saveTimeRule } from "@/operations/timeRules";
 import { showNextPicture } from "@/operations/wallpaper/manualChanges";
 import { selectStoredState } from "@/state/records";
+import { UserFacingError } from "@/utils/errors";
 
 import {
     addTestRule,
@@ -69,7 +72,7 @@ describe("deleting an album", () => {
         await app.store.dispatch(savePictureCrop({ pictureId, screen: "lock", crop }));
         app.services.storage.clearCalls();
         await app.store.dispatch(deleteAlbum(deletedId));
-        return { ...app, deletedId };
+        return { ...app, deletedId, pictureId };
     };
 
     test("leaves no reference to it and none of its files", async () => {
@@ -94,6 +97,39 @@ describe("deleting an album", () => {
                 "timeRules",
                 "chunkCounts"
             ])
+        );
+    });
+
+    test.each([
+        [
+            "a rule",
+            ({ deletedId }) =>
+                saveTimeRule({
+                    screen: "home",
+                    albumId: deletedId,
+                    start: "09:00",
+                    end: "17:00",
+                    weekdays: 1
+                })
+        ],
+        ["a mode", ({ deletedId }) => saveMode({ name: "Trip", lockAlbumId: deletedId })],
+        [
+            "a default album",
+            ({ deletedId }) => chooseSource({ screens: ["home"], albumId: deletedId })
+        ],
+        [
+            "a single picture",
+            ({ pictureId }) => chooseSource({ screens: ["home"], pictureId })
+        ],
+        [
+            "an album edit",
+            ({ deletedId }) => updateAlbum({ albumId: deletedId, name: "Trip" })
+        ]
+    ])("refuses %s that still refers to it", async (description, createEdit) => {
+        const app = await createApp();
+
+        await expect(app.store.dispatch(createEdit(app))).rejects.toThrow(
+            UserFacingError
         );
     });
 

@@ -1,6 +1,5 @@
 import { pick } from "es-toolkit";
 
-import { selectAlbum } from "@/state/selectors/albums";
 import { UserFacingError } from "@/utils/errors";
 import { formatNumber } from "@/utils/format";
 import { MAX_PICTURE_COUNT } from "@/utils/limits";
@@ -8,11 +7,11 @@ import { getPicturePath } from "@/utils/paths";
 
 import { checkCapacity, commitNewPictures } from "../import/newPictures";
 import { runLibraryTransaction } from "../libraryTransaction";
+import { assertAlbumExists } from "../preconditions";
 
 const SNAPSHOT_FIELDS = ["family", "template", "colors", "size", "weight", "seed"];
 
 const REFUSAL_MESSAGES = {
-    albumMissing: "This album no longer exists",
     libraryFull: `Wallturn holds up to ${formatNumber(MAX_PICTURE_COUNT)} pictures`,
     storageFull: "Phone storage is full. Free up some space and try again."
 };
@@ -53,9 +52,7 @@ export const importRenderedDesigns =
     (dispatch, getState, { services }) =>
         dispatch(
             runLibraryTransaction(async () => {
-                if (albumActions.length === 0 && !selectAlbum(getState(), albumId)) {
-                    throw createRefusalError("albumMissing");
-                }
+                if (albumActions.length === 0) assertAlbumExists(getState(), albumId);
                 await dispatch(assertCapacity(renders.length));
 
                 const pictures = [];

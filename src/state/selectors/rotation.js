@@ -8,11 +8,8 @@ import { selectPicture } from "./pictures";
 export const selectLeadScreen = (state, screen) =>
     state.screens[screen].mirrorHome ? "home" : screen;
 
-export const selectCurrentPictureId = (state, screen) =>
-    state.rotation[screen].currentPictureId;
-
 export const selectCurrentPicture = (state, screen) =>
-    selectPicture(state, selectCurrentPictureId(state, screen));
+    selectPicture(state, state.rotation[screen].currentPictureId);
 
 export const selectHasPrevious = (state, screen) => {
     const { history, currentPictureId } = state.rotation[selectLeadScreen(state, screen)];
