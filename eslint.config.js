@@ -46,6 +46,7 @@ module.exports = defineConfig([
                 "error",
                 { zones: [...layerZones, serviceZone, toolingZone] }
             ],
+            curly: ["error", "multi-line"],
             "no-unused-vars": ["error", { ignoreRestSiblings: true }],
             "prefer-const": "error"
         }
