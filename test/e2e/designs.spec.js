@@ -3,7 +3,8 @@ import { expect, test } from "./support/fixtures";
 
 const SCREEN_SIZE = { width: 180, height: 400 };
 
-test.use({ screenSize: SCREEN_SIZE });
+// A small window keeps the software-rendered previews fast.
+test.use({ screenSize: SCREEN_SIZE, viewport: { width: 320, height: 711 } });
 
 /** Describes the gallery's first image. Dunes has no green pixel before it is edited. */
 const readGalleryImage = (page) =>
@@ -27,7 +28,7 @@ test("check 11: a recoloured design reaches the gallery as a PNG, and an album",
 }) => {
     const getButton = (name) => page.getByRole("button", { name, exact: true });
     const capturePreview = () =>
-        page.screenshot({ clip: { x: 0, y: 400, width: 412, height: 100 } });
+        page.screenshot({ clip: { x: 0, y: 200, width: 320, height: 100 } });
 
     await test.step("open a design in the editor", async () => {
         await app.open({ route: "/designs" });

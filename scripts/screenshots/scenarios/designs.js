@@ -1,13 +1,7 @@
 import { expect } from "../../../test/e2e/support/fixtures";
-import { scenario as baseScenario } from "../fixtures";
+import { scenario } from "../fixtures";
 
 const FAMILIES = ["Gradient", "Mesh", "Pattern", "Curve", "Fractal", "Spirograph"];
-
-// A design has the shape of the screen, so the screen gets the shape of the window.
-const scenario = baseScenario.extend({
-    screenSize: ({ viewport }, provide) =>
-        provide({ width: viewport.width * 2, height: viewport.height * 2 })
-});
 
 const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getTiles = (page) =>

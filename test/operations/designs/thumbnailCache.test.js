@@ -25,9 +25,9 @@ const loadThumbnail = async (cache, design) => {
 beforeEach(() => jest.useFakeTimers());
 
 test.each([
-    [1080, 2400, { width: 270, height: 600 }],
-    [720, 1600, { width: 240, height: 533 }],
-    [1600, 2560, { width: 270, height: 432 }]
+    [1080, 2400, { width: 216, height: 480 }],
+    [540, 1200, { width: 180, height: 400 }],
+    [1600, 2560, { width: 216, height: 346 }]
 ])("a screen of %ix%i has thumbnails of %j", (width, height, expectedSize) => {
     expect(getThumbnailSize({ width, height })).toEqual(expectedSize);
 });
