@@ -290,6 +290,17 @@ describe("design editor", () => {
         expect(services.gallery.getImages()).toHaveLength(1);
     });
 
+    test("a refused save removes the previous confirmation", async () => {
+        const { services } = await renderEditor();
+        await savePng(services);
+        services.gallery.setPermission("denied");
+
+        await pressUntilText("Save PNG", "PNG not saved");
+        await pressButton("Not now");
+
+        expect(screen.queryByText("Saved to your gallery")).toBeNull();
+    });
+
     test("a blocked permission leads to the app's settings", async () => {
         const { services } = await renderEditor();
         services.gallery.setPermission("blocked");

@@ -41,6 +41,12 @@ const DesignEditor = ({ originalDesign }) => {
     const changeDesign = (changes) =>
         setDesign((current) => ({ ...current, ...changes }));
 
+    // The last confirmation must not stand beside the failure of a new attempt.
+    const startSave = (save) => {
+        setLastSave({ ...lastSave, message: null });
+        save(design);
+    };
+
     const resetDesign = () => {
         setTool(null);
         setDesign(originalDesign);
@@ -66,7 +72,7 @@ const DesignEditor = ({ originalDesign }) => {
                     <EditorPanel
                         design={design}
                         tool={tool}
-                        savedMessage={isSaved && !isBusy ? lastSave.message : null}
+                        savedMessage={isSaved ? lastSave.message : null}
                         onChange={changeDesign}
                         onToolChange={setTool}
                     >
@@ -75,12 +81,12 @@ const DesignEditor = ({ originalDesign }) => {
                                 variant="secondary"
                                 label={isSaving ? "Saving…" : "Save PNG"}
                                 disabled={isBusy}
-                                onPress={savePng}
+                                onPress={() => startSave(savePng)}
                             />
                             <Button
                                 label={isAdding ? "Adding…" : "Add to album"}
                                 disabled={isBusy}
-                                onPress={() => chooseAlbum(design)}
+                                onPress={() => startSave(chooseAlbum)}
                             />
                         </ButtonRow>
                     </EditorPanel>
