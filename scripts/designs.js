@@ -81,8 +81,9 @@ const main = async () => {
     const designs = getTemplateDesigns({ TEMPLATES, DESIGN_CATALOG, PALETTES }).filter(
         isSelected
     );
-    if (designs.length === 0)
+    if (designs.length === 0) {
         throw new Error("No template matches --family and --template");
+    }
 
     if (view === "timings") {
         const { getThumbnailSize } = loadModule(

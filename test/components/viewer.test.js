@@ -177,8 +177,9 @@ describe("Framer", () => {
         const { store } = testApp;
         const pictureId = testApp.pictures[0].id;
         await store.dispatch(setPictureNow({ pictureId, screens: [target] }));
-        if (crop)
+        if (crop) {
             await store.dispatch(savePictureCrop({ pictureId, screen: target, crop }));
+        }
         await renderApp({
             ...testApp,
             initialUrl: `/framer?pictureId=${pictureId}&target=${target}`
@@ -284,8 +285,9 @@ describe("Effects", () => {
         const { store, services } = testApp;
         const pictureId = testApp.pictures[0].id;
         await store.dispatch(updateScreen({ screen: "lock", changes }));
-        if (crop)
+        if (crop) {
             await store.dispatch(savePictureCrop({ pictureId, screen: "lock", crop }));
+        }
         await store.dispatch(setPictureNow({ pictureId, screens: ["lock"] }));
         services.wallpaper.setDeviceState(deviceState);
         services.wallpaper.clearCalls();

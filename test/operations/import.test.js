@@ -31,8 +31,9 @@ const createApp = async () => {
                 if (
                     store.getState().session.imports[albumId]?.processedCount !==
                     processedCount
-                )
+                ) {
                     return;
+                }
                 unsubscribe();
                 callback();
             });

@@ -12,8 +12,9 @@ const thinRing = (ring) => {
     const isFar = (a, b) =>
         Math.hypot(a[0] - b[0], a[1] - b[1]) > MIN_POINT_SPACING_CELLS;
     for (const point of ring) {
-        if (isFar(point, points[points.length - 1]) && isFar(point, ring[0]))
+        if (isFar(point, points[points.length - 1]) && isFar(point, ring[0])) {
             points.push(point);
+        }
     }
     return points;
 };

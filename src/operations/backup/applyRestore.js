@@ -88,7 +88,8 @@ export const applyRestore = (stagedBackup) => async (dispatch, getState) => {
         .catch(rethrowAs("writeFailed"))
         .finally(() => dispatch(discardStagedRestore()));
 
-    for (const { folderUri } of oldAlbums)
+    for (const { folderUri } of oldAlbums) {
         await dispatch(releaseUnusedDirectory(folderUri));
+    }
     await dispatch(runChangeJob()).catch(logError);
 };

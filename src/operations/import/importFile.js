@@ -24,8 +24,9 @@ export const importFile =
 
         const image = await decodeForImport(images, uri, screenSize).catch(returnNull);
         // A file that cannot even be read, say after a revoked grant, may work later.
-        if (!image)
+        if (!image) {
             return { outcome: (await readChecksumKey()) ? "corrupt" : "unreadable" };
+        }
 
         const id = random.createId();
         const format = getStoredFormat(sourceFile);

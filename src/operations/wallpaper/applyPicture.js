@@ -59,8 +59,9 @@ export const refreshCurrentPicture = (screen) => async (dispatch, getState) => {
     const state = getState();
     const picture = selectCurrentPicture(state, screen);
     if (!picture) return;
-    if (selectIsAlreadySet(state, screen, selectRenderedPath(state, picture, screen)))
+    if (selectIsAlreadySet(state, screen, selectRenderedPath(state, picture, screen))) {
         return;
+    }
     const getActions = (renderedPath) => [
         changeRotation({ screen, changes: { renderedPath, errorCode: null } })
     ];

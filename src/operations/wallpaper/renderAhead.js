@@ -43,8 +43,9 @@ export const renderAhead =
     async (dispatch, getState, { services: { clock } }) => {
         const retainedPaths = [];
         const retainPicture = (picture, screen) => {
-            if (picture)
+            if (picture) {
                 retainedPaths.push(selectRenderedPath(getState(), picture, screen));
+            }
         };
 
         for (const screen of SCREENS) {

@@ -48,8 +48,9 @@ const sessionSlice = createSlice({
             };
         },
         changeImport: (session, { payload: { albumId, changes } }) => {
-            if (session.imports[albumId])
+            if (session.imports[albumId]) {
                 Object.assign(session.imports[albumId], changes);
+            }
         },
         finishImport: (session, { payload: { albumId, result } }) => {
             delete session.imports[albumId];

@@ -15,8 +15,9 @@ const RECORD_FILES = { ModeShortcut: "Shortcuts", WidgetState: "WidgetState" };
 /** Returns the zod schema of the JavaScript values that convert to `kotlinType`. */
 const createSchema = (kotlinType) => {
     if (kotlinType.endsWith("?")) return createSchema(kotlinType.slice(0, -1)).nullable();
-    if (kotlinType.startsWith("List<"))
+    if (kotlinType.startsWith("List<")) {
         return z.array(createSchema(kotlinType.slice(5, -1)));
+    }
     if (kotlinType === "Screen") return z.enum(findEnumValues(readKotlinFile("Screen")));
     if (kotlinType in RECORD_FILES) {
         const source = readKotlinFile(RECORD_FILES[kotlinType]);

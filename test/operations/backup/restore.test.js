@@ -267,8 +267,9 @@ describe("a round trip", () => {
             const { starred, screen, crop, isRemoved } = pictures[index];
             await dispatch(setPictureStarred({ pictureId, starred }));
             await dispatch(savePictureCrop({ pictureId, screen, crop }));
-            if (isRemoved)
+            if (isRemoved) {
                 await dispatch(removePictures({ albumId, pictureIds: [pictureId] }));
+            }
         }
         if (rule) await addTestRule(app, { ...rule, albumId });
         if (modeName) await dispatch(saveMode({ name: modeName, homeAlbumId: albumId }));

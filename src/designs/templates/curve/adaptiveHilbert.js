@@ -12,8 +12,9 @@ const MIN_CELL_SIZE = 32;
  * under `getCellSize(x, y)`. Both axes are a quarter side; the curve runs along the first.
  */
 const traceSquare = (getCellSize, x, y, [ax, ay], [bx, by]) => {
-    if (Math.abs(ax + ay) * 4 < Math.max(getCellSize(x, y), MIN_CELL_SIZE))
+    if (Math.abs(ax + ay) * 4 < Math.max(getCellSize(x, y), MIN_CELL_SIZE)) {
         return [[x, y]];
+    }
 
     const along = [ax / 2, ay / 2];
     const across = [bx / 2, by / 2];

@@ -49,11 +49,12 @@ export const drawMarble = ({ painter, palette, random, width, height, size, weig
         const tone =
             lerp(0.03, 0.55, depth) + lerp(0.04, 0.26, depth) * Math.sin(index * 0.9);
         const hasVein = random.getBoolean(0.45);
-        if (hasVein)
+        if (hasVein) {
             fillBelow(
                 baseY,
                 palette.getColor(lerp(0.1, 1.1, smoothstep(0, 0.75, depth)))
             );
+        }
         const veinWidth = hasVein ? bandHeight * lerp(0.04, 0.45, weight) : 0;
         fillBelow(
             baseY + veinWidth,

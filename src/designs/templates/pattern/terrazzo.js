@@ -71,8 +71,9 @@ export const drawTerrazzo = (scene) => {
             if (
                 tone < scale * random.getNumber(0, 0.3) + scale ** 2 * 0.15 ||
                 isOccupied(x, y, radius)
-            )
+            ) {
                 continue;
+            }
 
             chips.push({ x, y, radius });
             const color = pickColor(tone);
