@@ -7,7 +7,7 @@ const MARGIN_CELLS = 2;
 const MIN_POINT_SPACING_CELLS = 0.75;
 
 /** Drops points close to the one before, where the rounded outline would show a corner. */
-const thinRing = (ring) => {
+const simplifyRing = (ring) => {
     const points = [ring[0]];
     const isFar = (a, b) =>
         Math.hypot(a[0] - b[0], a[1] - b[1]) > MIN_POINT_SPACING_CELLS;
@@ -48,7 +48,7 @@ export const traceContours = (
         generator
             .contour(values, threshold)
             .coordinates.flat()
-            .map(thinRing)
+            .map(simplifyRing)
             .filter((ring) => ring.length > 2)
             .flatMap((ring) => createRoundedPolygon(ring.map(toPoint)))
     );

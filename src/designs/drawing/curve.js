@@ -1,5 +1,5 @@
-import { lerpPoint } from "./math";
 import { createPolyline, createSpline } from "./path";
+import { isNearCanvas, lerpPoint } from "./points";
 
 const CORNERS_PER_SECTION = 8;
 const CULLING_MARGIN = 160;
@@ -8,10 +8,8 @@ const CULLING_MARGIN = 160;
  * Splits the line through `points` into short sections `{ path, progress }` that can
  * each take a solid color, and drops those outside `bounds`. `progress` is in 0..1.
  */
-export const splitCurve = ({ width, height }, points, { isRounded = true } = {}) => {
-    const isVisible = ([x, y]) =>
-        Math.abs(x - width / 2) < width / 2 + CULLING_MARGIN &&
-        Math.abs(y - height / 2) < height / 2 + CULLING_MARGIN;
+export const splitCurve = (bounds, points, { isRounded = true } = {}) => {
+    const isVisible = ([x, y]) => isNearCanvas(bounds, x, y, CULLING_MARGIN);
 
     const sections = [];
     for (let index = 1; index < points.length - 1; index += CORNERS_PER_SECTION) {

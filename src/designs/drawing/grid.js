@@ -1,3 +1,5 @@
+import { isNearCanvas, transformPoints } from "./points";
+
 /**
  * Returns the cells `{ x, y, column, row }` of a grid that is centered on `bounds` and
  * overflows it on every side, in rows from the top. (x, y) is the cell's center, and
@@ -25,10 +27,31 @@ export const createGrid = (
     return cells;
 };
 
-/** Returns a grid whose cells are each `spacing` from their six neighbors. */
+/** Returns the grid options that put each cell `spacing` from its six neighbors. */
+export const getHexGridOptions = (spacing) => ({
+    cellWidth: spacing,
+    cellHeight: (spacing * Math.sqrt(3)) / 2,
+    rowOffset: 0.5
+});
+
 export const createHexGrid = (bounds, spacing) =>
-    createGrid(bounds, {
-        cellWidth: spacing,
-        cellHeight: (spacing * Math.sqrt(3)) / 2,
-        rowOffset: 0.5
-    });
+    createGrid(bounds, getHexGridOptions(spacing));
+
+/**
+ * Returns the cells of `createGrid`, rotated by `rotation` radians about the center of
+ * `bounds`, whose centers are within `margin` units of the canvas.
+ */
+export const createRotatedGrid = (bounds, { rotation, margin, ...gridOptions }) => {
+    const side = Math.hypot(bounds.width, bounds.height) + margin * 2;
+    const cells = createGrid({ width: side, height: side }, gridOptions);
+    const centers = transformPoints(
+        cells.map(({ x, y }) => [x - side / 2, y - side / 2]),
+        { x: bounds.width / 2, y: bounds.height / 2, rotation }
+    );
+    return cells
+        .map(({ column, row }, index) => {
+            const center = centers[index];
+            return { x: center[0], y: center[1], column, row };
+        })
+        .filter(({ x, y }) => isNearCanvas(bounds, x, y, margin));
+};

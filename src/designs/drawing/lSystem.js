@@ -1,4 +1,5 @@
 import { TAU } from "./math";
+import { getMeanPoint, getPolarPoint, offsetPoints } from "./points";
 
 /**
  * Returns the points that a turtle visits with steps of 1, centered on their mean. "A" and
@@ -17,12 +18,10 @@ export const traceLSystem = ({ axiom, rules, depth, directionCount }) => {
         if (symbol === "-") angle -= TAU / directionCount;
         if (symbol === "A" || symbol === "B") {
             const [x, y] = points[points.length - 1];
-            points.push([x + Math.cos(angle), y + Math.sin(angle)]);
+            points.push(getPolarPoint(x, y, 1, angle));
         }
     }
 
-    const [meanX, meanY] = [0, 1].map(
-        (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length
-    );
-    return points.map(([x, y]) => [x - meanX, y - meanY]);
+    const [meanX, meanY] = getMeanPoint(points);
+    return offsetPoints(points, -meanX, -meanY);
 };

@@ -1,7 +1,10 @@
 import { mixColors, shadeColor } from "./color";
+import { getPolarPoint } from "./points";
 
 // All relief is lit from the upper left. Radians, clockwise from +x.
-const LIGHT_ANGLE = -2.1;
+export const LIGHT_ANGLE = -2.1;
+// The direction in which a lit shape darkens, roughly opposite to `LIGHT_ANGLE`.
+const SHADING_ANGLE = 1;
 
 /**
  * Returns `applyLight(color, light)`, where `light` runs from -1 (shadow) to 1 (highlight).
@@ -26,3 +29,12 @@ export const createLighting = (palette) => {
 
 /** Returns the light in -1..1 on a face that slopes down towards `angle` radians. */
 export const getFaceLight = (angle) => Math.cos(angle - LIGHT_ANGLE);
+
+/**
+ * Returns the lit and the shaded end of a gradient's axis, each `radius` from the origin of
+ * a shape that is drawn rotated by `rotation` radians.
+ */
+export const getShadingAxis = (radius, rotation) =>
+    [-radius, radius].map((distance) =>
+        getPolarPoint(0, 0, distance, SHADING_ANGLE - rotation)
+    );

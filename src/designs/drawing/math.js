@@ -1,4 +1,5 @@
 export const TAU = Math.PI * 2;
+export const QUARTER_TURN = Math.PI / 2;
 
 /** Interpolates linearly: `start` at `ratio` 0 and `end` at `ratio` 1. */
 export const lerp = (start, end, ratio) => start + (end - start) * ratio;
@@ -14,38 +15,17 @@ export const smoothstep = (start, end, value) => {
 /** Returns a Gaussian that is 1 at `distance` 0 and 0.37 at `radius`. */
 export const getFalloff = (distance, radius) => Math.exp(-((distance / radius) ** 2));
 
-/** Returns `getValue(ratio, index)` for `count` even ratios from 0 to 1 inclusive. */
-export const sampleRange = (count, getValue) => {
+/** Returns `getValue(ratio, index)` for `sampleCount` even ratios from 0 to 1 inclusive. */
+export const sampleRange = (sampleCount, getValue) => {
     const values = [];
-    for (let index = 0; index < count; index++) {
-        values.push(getValue(count > 1 ? index / (count - 1) : 0, index));
+    for (let index = 0; index < sampleCount; index++) {
+        values.push(getValue(sampleCount > 1 ? index / (sampleCount - 1) : 0, index));
     }
     return values;
 };
 
-/** Returns `count` even ratios from 0 to 1 inclusive. */
-export const getRatios = (count) => sampleRange(count, (ratio) => ratio);
-
-/** Returns the point at `radius` from (x, y); `angle` is in radians, clockwise from +x. */
-export const getPolarPoint = (x, y, radius, angle) => [
-    x + Math.cos(angle) * radius,
-    y + Math.sin(angle) * radius
-];
-
-export const lerpPoint = (start, end, ratio) => [
-    lerp(start[0], end[0], ratio),
-    lerp(start[1], end[1], ratio)
-];
+/** Returns `sampleCount` even ratios from 0 to 1 inclusive. */
+export const getRatios = (sampleCount) => sampleRange(sampleCount, (ratio) => ratio);
 
 /** Bends `ratio` (clamped to 0..1) towards 0 for `bias` 0 and towards 1 for `bias` 1. */
 export const applyBias = (ratio, bias) => clampUnit(ratio) ** lerp(2.2, 0.8, bias);
-
-/** Rotates `point` around `center` by `angle` radians. */
-export const rotatePoint = ([x, y], [centerX, centerY], angle) => {
-    const cosine = Math.cos(angle);
-    const sine = Math.sin(angle);
-    return [
-        centerX + (x - centerX) * cosine - (y - centerY) * sine,
-        centerY + (x - centerX) * sine + (y - centerY) * cosine
-    ];
-};

@@ -1,9 +1,10 @@
 import { PathVerb } from "@shopify/react-native-skia";
 
-import { TAU, getPolarPoint, lerpPoint } from "./math";
+import { TAU } from "./math";
+import { getPolarPoint, lerpPoint } from "./points";
 
 // A path is a plain array of Skia path commands, so it crosses into native code in one
-// call and needs no disposal. Concatenate paths to combine them. A point is [x, y].
+// call and needs no disposal. Concatenate paths to combine them.
 
 export const createPolyline = (points) =>
     points.map((point, index) => [
@@ -23,7 +24,8 @@ export const joinPaths = (...paths) =>
         ...rest
     ]);
 
-const createQuad = (control, end) => [
+/** Returns the one command of a quadratic curve to `end`. */
+export const createQuad = (control, end) => [
     PathVerb.Quad,
     control[0],
     control[1],
@@ -42,13 +44,6 @@ export const createSpline = (points) => {
     path.push([PathVerb.Line, ...points[points.length - 1]]);
     return path;
 };
-
-/** Returns a leaf from `base` to `tip` whose two edges bow towards the control points. */
-export const createLeaf = (base, leftControl, tip, rightControl) => [
-    [PathVerb.Move, base[0], base[1]],
-    createQuad(leftControl, tip),
-    createQuad(rightControl, base)
-];
 
 /** Rounds each corner over `roundness` (0..1) of the adjacent half edges; 1 gives a blob. */
 export const createRoundedPolygon = (points, roundness = 1) => {
@@ -82,9 +77,3 @@ export const createArc = (x, y, radius, startAngle, endAngle) => {
     }
     return path;
 };
-
-/** Returns the corners of a regular polygon, the first at `rotation` radians. */
-export const getPolygonPoints = (x, y, radius, sideCount, rotation = 0) =>
-    Array.from({ length: sideCount }, (_, index) =>
-        getPolarPoint(x, y, radius, rotation + (TAU * index) / sideCount)
-    );

@@ -1,4 +1,5 @@
-import { TAU, getPolarPoint, sampleRange } from "./math";
+import { TAU, sampleRange } from "./math";
+import { getPolarPoint } from "./points";
 
 const SPOKE_COUNT = 61;
 

@@ -1,5 +1,5 @@
 import { withAlpha } from "./color";
-import { lerpPoint } from "./math";
+import { lerpPoint } from "./points";
 
 // [position between the edge and the shadow's end, relative opacity]. The first row lies
 // under the shape that casts the shadow, which hides the mesh's aliased outline.

@@ -18,7 +18,7 @@ const traceSquare = (getCellSize, x, y, [ax, ay], [bx, by]) => {
 
     const along = [ax / 2, ay / 2];
     const across = [bx / 2, by / 2];
-    const reverse = (axis) => [-axis[0], -axis[1]];
+    const negateAxis = (axis) => [-axis[0], -axis[1]];
     return [
         ...traceSquare(getCellSize, x - ax - bx, y - ay - by, across, along),
         ...traceSquare(getCellSize, x - ax + bx, y - ay + by, along, across),
@@ -27,8 +27,8 @@ const traceSquare = (getCellSize, x, y, [ax, ay], [bx, by]) => {
             getCellSize,
             x + ax - bx,
             y + ay - by,
-            reverse(across),
-            reverse(along)
+            negateAxis(across),
+            negateAxis(along)
         )
     ];
 };

@@ -2,10 +2,10 @@ import { once } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { splitCurve } from "../../drawing/curve";
-import { transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, lerp, sampleRange } from "../../drawing/math";
+import { transformPoints } from "../../drawing/points";
 
 const getPoints = once(() =>
     traceLSystem({

@@ -1,11 +1,11 @@
 import { once } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, lerp, sampleRange } from "../../drawing/math";
 import { createRoundedPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
 
 const getPoints = once(() =>
     traceLSystem({

@@ -1,10 +1,10 @@
 import { once } from "es-toolkit";
 
 import { splitCurve } from "../../drawing/curve";
-import { transformPoints } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
 import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, getFalloff, lerp, sampleRange } from "../../drawing/math";
+import { transformPoints } from "../../drawing/points";
 
 const getPoints = once(() =>
     traceLSystem({

@@ -1,10 +1,10 @@
 import { once } from "es-toolkit";
 
-import { transformPoints } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
 import { traceLSystem } from "../../drawing/lSystem";
 import { lerp, sampleRange } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
 
 const getPoints = once(() =>
     traceLSystem({

@@ -2,9 +2,9 @@ import { once } from "es-toolkit";
 
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { splitCurve } from "../../drawing/curve";
-import { transformPoints } from "../../drawing/geometry";
 import { traceLSystem } from "../../drawing/lSystem";
 import { TAU, lerp } from "../../drawing/math";
+import { transformPoints } from "../../drawing/points";
 
 const getPoints = once(() =>
     traceLSystem({ axiom: "A", rules: { A: "A+A-A" }, depth: 7, directionCount: 3 })

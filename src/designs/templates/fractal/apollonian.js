@@ -9,12 +9,12 @@ const MIN_SHADED_RADIUS = 0.03;
 
 /** Returns the other circle tangent to `a`, `b` and `c`, by Descartes' theorem. */
 const reflectCircle = (circle, [a, b, c]) => {
-    const reflect = (getValue) =>
+    const reflectValue = (getValue) =>
         2 * (getValue(a) + getValue(b) + getValue(c)) - getValue(circle);
-    const curvature = reflect((item) => item.curvature);
+    const curvature = reflectValue((item) => item.curvature);
     return {
-        x: reflect((item) => item.x * item.curvature) / curvature,
-        y: reflect((item) => item.y * item.curvature) / curvature,
+        x: reflectValue((item) => item.x * item.curvature) / curvature,
+        y: reflectValue((item) => item.y * item.curvature) / curvature,
         curvature
     };
 };

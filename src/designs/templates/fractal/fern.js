@@ -1,20 +1,22 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { TAU, getPolarPoint, lerp } from "../../drawing/math";
-import { createLeaf, createSpline } from "../../drawing/path";
+import { TAU, lerp } from "../../drawing/math";
+import { createSpline } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
+import { createLeaf } from "../../drawing/shapes";
 
 const PINNA_COUNT = 25;
 const MIN_SEGMENT_LENGTH = 5;
 
 /** Returns the nodes `{ point, angle, length }` of a stem whose segments shrink and curl. */
-const traceStem = ({ point, angle, length }, { curl, shrink, maxCount }) => {
+const traceStem = ({ point, angle, length }, { curl, shrinkRatio, maxNodeCount }) => {
     const nodes = [];
     let node = { point, angle, length };
-    while (nodes.length < maxCount && node.length > MIN_SEGMENT_LENGTH) {
+    while (nodes.length < maxNodeCount && node.length > MIN_SEGMENT_LENGTH) {
         nodes.push(node);
         node = {
             point: getPolarPoint(...node.point, node.length, node.angle),
             angle: node.angle + curl,
-            length: node.length * shrink
+            length: node.length * shrinkRatio
         };
     }
     return nodes;
@@ -43,7 +45,11 @@ export const drawFern = (scene) => {
             length: lerp(150, 240, size) * scale
         };
         const curl = direction * random.getNumber(0.04, 0.065);
-        const stem = traceStem(root, { curl, shrink: 0.9, maxCount: PINNA_COUNT });
+        const stem = traceStem(root, {
+            curl,
+            shrinkRatio: 0.9,
+            maxNodeCount: PINNA_COUNT
+        });
         painter.strokePath(
             createSpline(stem.map(({ point }) => point)),
             palette.getColor(tone * 0.6),
@@ -55,8 +61,8 @@ export const drawFern = (scene) => {
                 const base = { point, angle: angle + side * 1.25, length: length * 0.34 };
                 return traceStem(base, {
                     curl: -side * 0.045,
-                    shrink: 0.89,
-                    maxCount: 14
+                    shrinkRatio: 0.89,
+                    maxNodeCount: 14
                 }).flatMap((node) => [
                     ...createLeaflet(node, -1),
                     ...createLeaflet(node, 1)

@@ -1,6 +1,7 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { lerp, lerpPoint } from "../../drawing/math";
+import { lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { lerpPoint } from "../../drawing/points";
 
 const LEVEL_COUNT = 4;
 

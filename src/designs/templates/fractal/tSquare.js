@@ -1,7 +1,8 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { shadeColor } from "../../drawing/color";
 import { lerp } from "../../drawing/math";
-import { createPolygon, getPolygonPoints } from "../../drawing/path";
+import { createPolygon } from "../../drawing/path";
+import { getPolygonPoints } from "../../drawing/polygons";
 
 const LEVEL_COUNT = 5;
 

@@ -1,7 +1,8 @@
 import { mixColors } from "../../drawing/color";
-import { createArea } from "../../drawing/layers";
-import { TAU, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
+import { TAU, lerp, sampleRange } from "../../drawing/math";
 import { createPolyline } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
+import { createArea } from "../../drawing/shapes";
 
 const LEVEL_COUNT = 10;
 

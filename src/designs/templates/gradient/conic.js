@@ -1,6 +1,7 @@
 import { createRadialGradient } from "../../drawing/gradient";
-import { TAU, applyBias, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
+import { TAU, applyBias, lerp, sampleRange } from "../../drawing/math";
 import { createSpline } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
 
 /** A sweep that winds out of one point. Size: looseness of the coil. Weight: accent share. */
 export const drawConic = ({ painter, palette, random, width, height, size, weight }) => {

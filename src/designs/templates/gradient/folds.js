@@ -1,5 +1,6 @@
-import { createArea } from "../../drawing/layers";
-import { lerp, lerpPoint, sampleRange, smoothstep } from "../../drawing/math";
+import { lerp, sampleRange, smoothstep } from "../../drawing/math";
+import { lerpPoint } from "../../drawing/points";
+import { createArea } from "../../drawing/shapes";
 
 // From just above a sheet's edge, where the clip antialiases it, to under the next sheet.
 const ROW_POSITIONS = [-0.05, 0.1, 0.3, 0.6, 1.06];

@@ -1,7 +1,7 @@
 import { shadeColor } from "../../drawing/color";
-import { createArea } from "../../drawing/layers";
 import { getFalloff, lerp, sampleRange, smoothstep } from "../../drawing/math";
 import { createPolyline } from "../../drawing/path";
+import { createArea } from "../../drawing/shapes";
 import { drawStars } from "../../drawing/stars";
 
 // Distances above the curtain's hem, in heights. Rows are dense where the light changes fast.

@@ -1,4 +1,5 @@
-import { getFalloff, lerp, rotatePoint } from "../../drawing/math";
+import { getFalloff, lerp } from "../../drawing/math";
+import { rotatePoint } from "../../drawing/points";
 
 /** A ramp stirred by one vortex. Size: vortex radius. Weight: number of turns. */
 export const drawSwirl = ({ painter, palette, random, width, height, size, weight }) => {

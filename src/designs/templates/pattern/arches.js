@@ -1,5 +1,4 @@
 import { shadeColor } from "../../drawing/color";
-import { getRectPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
 import { TAU, getRatios, lerp, sampleRange } from "../../drawing/math";
@@ -10,6 +9,7 @@ import {
     createPolyline,
     joinPaths
 } from "../../drawing/path";
+import { getRectPoints } from "../../drawing/polygons";
 
 // A round arch of half width 1 that stands on the origin.
 const ARCH = closePath(

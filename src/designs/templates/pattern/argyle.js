@@ -1,13 +1,17 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { isNearCanvas, transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createGrid } from "../../drawing/grid";
-import { offsetPoints } from "../../drawing/layers";
 import { createLighting } from "../../drawing/lighting";
-import { lerp, lerpPoint } from "../../drawing/math";
+import { lerp } from "../../drawing/math";
 import { createPolygon, createPolyline } from "../../drawing/path";
+import {
+    isNearCanvas,
+    lerpPoint,
+    offsetPoints,
+    transformPoints
+} from "../../drawing/points";
 import { createSlopeField } from "../../drawing/toneField";
 
 const STITCH_COUNT = 12;

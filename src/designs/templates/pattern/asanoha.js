@@ -1,14 +1,10 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import {
-    createRotatedGrid,
-    insetPolygon,
-    isNearCanvas,
-    transformPoints
-} from "../../drawing/geometry";
-import { offsetPoints } from "../../drawing/layers";
+import { createRotatedGrid, getHexGridOptions } from "../../drawing/grid";
 import { getFaceLight } from "../../drawing/lighting";
 import { TAU, lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { isNearCanvas, offsetPoints, transformPoints } from "../../drawing/points";
+import { insetPolygon } from "../../drawing/polygons";
 import { fillTiles } from "../../drawing/tiles";
 import { createSlopeField } from "../../drawing/toneField";
 
@@ -40,9 +36,7 @@ export const drawAsanoha = (scene) => {
         })
     );
     const cells = createRotatedGrid(scene, {
-        cellWidth: spacing,
-        cellHeight: (spacing * Math.sqrt(3)) / 2,
-        rowOffset: 0.5,
+        ...getHexGridOptions(spacing),
         rotation: gridRotation,
         margin: spacing
     });

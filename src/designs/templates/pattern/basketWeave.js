@@ -1,11 +1,13 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { createRotatedGrid, getRectPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
+import { createRotatedGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
-import { getPolarPoint, lerp, sampleRange, smoothstep } from "../../drawing/math";
+import { lerp, sampleRange, smoothstep } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
+import { getRectPoints } from "../../drawing/polygons";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 
 /** Satin strands woven over and under. Size: block size. Weight: strand width. */

@@ -1,14 +1,8 @@
 import { mixColors } from "../../drawing/color";
-import {
-    QUARTER_TURN,
-    createCircle,
-    getRectPoints,
-    isNearCanvas
-} from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createGrid } from "../../drawing/grid";
-import { createLighting } from "../../drawing/lighting";
-import { getPolarPoint, lerp } from "../../drawing/math";
+import { createLighting, getShadingAxis } from "../../drawing/lighting";
+import { QUARTER_TURN, lerp } from "../../drawing/math";
 import {
     closePath,
     createArc,
@@ -16,6 +10,9 @@ import {
     createPolyline,
     joinPaths
 } from "../../drawing/path";
+import { isNearCanvas } from "../../drawing/points";
+import { getRectPoints } from "../../drawing/polygons";
+import { createCircle } from "../../drawing/shapes";
 
 const createSector = (x, y, radius, startAngle, endAngle) =>
     closePath(
@@ -83,9 +80,7 @@ export const drawBauhaus = (scene) => {
         );
         const [mainPath, detailPath] = random.pickItem(motifs);
         const rotation = random.getInteger(0, 3) * QUARTER_TURN;
-        const axis = [-1.2, 1.2].map((radius) =>
-            getPolarPoint(0, 0, radius, 1 - rotation)
-        );
+        const axis = getShadingAxis(1.2, rotation);
         const shading = [0.1, -0.14].map((light) => applyLight(colors[1], light));
 
         painter.withTransform({ x, y, rotation, scale: cellWidth / 2 + 0.5 }, () => {

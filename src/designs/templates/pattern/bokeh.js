@@ -5,10 +5,10 @@ import { lerp } from "../../drawing/math";
 
 // From far out of focus to nearly sharp. `focus` is where the disc's edge starts to fade.
 const LAYERS = [
-    { count: 4, radiusScale: 1.7, focus: 0.6, opacity: 0.6, tone: 0.45 },
-    { count: 18, radiusScale: 1, focus: 0.92, opacity: 0.65, tone: 0.62 },
-    { count: 24, radiusScale: 0.52, focus: 0.93, opacity: 0.9, tone: 0.8 },
-    { count: 26, radiusScale: 0.13, focus: 0.3, opacity: 1, tone: 0.95 }
+    { discCount: 4, radiusScale: 1.7, focus: 0.6, opacity: 0.6, tone: 0.45 },
+    { discCount: 18, radiusScale: 1, focus: 0.92, opacity: 0.65, tone: 0.62 },
+    { discCount: 24, radiusScale: 0.52, focus: 0.93, opacity: 0.9, tone: 0.8 },
+    { discCount: 26, radiusScale: 0.13, focus: 0.3, opacity: 1, tone: 0.95 }
 ];
 
 /** Lights seen through an unfocused lens. Size: disc radius. Weight: opacity. */
@@ -24,9 +24,9 @@ export const drawBokeh = (scene) => {
         radius: 1600,
         color: palette.getColor(0.24)
     });
-    for (const { count, radiusScale, focus, opacity, tone } of LAYERS) {
-        for (let index = 0; index < count; index++) {
-            const x = (width * (index + random.getNumber())) / count;
+    for (const { discCount, radiusScale, focus, opacity, tone } of LAYERS) {
+        for (let index = 0; index < discCount; index++) {
+            const x = (width * (index + random.getNumber())) / discCount;
             const spread = random.getNumber() - random.getNumber();
             const y = centerY + slope * (x - width / 2) + spread * height * 0.42;
             const radius = baseRadius * radiusScale * random.getNumber(0.65, 1.25);

@@ -1,19 +1,11 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { shadeColor } from "../../drawing/color";
-import {
-    QUARTER_TURN,
-    createCircle,
-    getRectPoints,
-    insetPolygon,
-    isNearCanvas
-} from "../../drawing/geometry";
 import { createGrid } from "../../drawing/grid";
-import { lerp } from "../../drawing/math";
-import {
-    createPolygon,
-    createRoundedPolygon,
-    getPolygonPoints
-} from "../../drawing/path";
+import { QUARTER_TURN, lerp } from "../../drawing/math";
+import { createPolygon, createRoundedPolygon } from "../../drawing/path";
+import { isNearCanvas } from "../../drawing/points";
+import { getPolygonPoints, getRectPoints, insetPolygon } from "../../drawing/polygons";
+import { createCircle } from "../../drawing/shapes";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { pickFocus } from "../../drawing/toneField";
 

@@ -1,11 +1,11 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { isNearCanvas, transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
 import { clampUnit, lerp, sampleRange, smoothstep } from "../../drawing/math";
 import { createPolyline } from "../../drawing/path";
+import { isNearCanvas, transformPoints } from "../../drawing/points";
 
 /** Capsules that streak up a diagonal. Size: lane width. Weight: capsule width. */
 export const drawCapsules = (scene) => {

@@ -1,11 +1,10 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import {
-    createRotatedGrid,
-    createWarpedPolygon,
-    getRectPoints
-} from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
-import { getFalloff, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
+import { createRotatedGrid } from "../../drawing/grid";
+import { getFalloff, lerp, sampleRange } from "../../drawing/math";
+import { getPolarPoint } from "../../drawing/points";
+import { getRectPoints } from "../../drawing/polygons";
+import { createWarpedPolygon } from "../../drawing/shapes";
 import { pickFocus } from "../../drawing/toneField";
 
 /** A checkerboard stirred into a vortex. Size: square size. Weight: amount of twist. */
@@ -24,8 +23,8 @@ export const drawCheckerboard = (scene) => {
     };
 
     const createSquare = ({ x, y }) => {
-        const half = cellWidth / 2;
-        const corners = getRectPoints(x - half, y - half, cellWidth, cellWidth);
+        const halfWidth = cellWidth / 2;
+        const corners = getRectPoints(x - halfWidth, y - halfWidth, cellWidth, cellWidth);
         return createWarpedPolygon(corners, warpPoint);
     };
 

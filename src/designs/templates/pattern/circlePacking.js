@@ -6,6 +6,17 @@ const ATTEMPT_COUNT = 1200;
 const MAX_CIRCLE_COUNT = 240;
 const GAP = 7;
 
+/** Returns the largest radius at (x, y) that clears `circles`, or 0 if under `minRadius`. */
+const getFreeRadius = (circles, { x, y, minRadius, maxRadius }) => {
+    let radius = maxRadius;
+    for (const circle of circles) {
+        const distance = Math.sqrt((circle.x - x) ** 2 + (circle.y - y) ** 2);
+        radius = Math.min(radius, distance - circle.radius - GAP);
+        if (radius < minRadius) return 0;
+    }
+    return radius;
+};
+
 /** Shaded spheres packed like beads. Size: largest radius. Weight: depth of the shading. */
 export const drawCirclePacking = (scene) => {
     const { painter, palette, random, width, height, size, weight } = scene;
@@ -20,15 +31,15 @@ export const drawCirclePacking = (scene) => {
     ) {
         const x = random.getNumber(0, width);
         const y = height * random.getNumber() ** 0.55;
-        let radius = maxRadius * lerp(0.25, 1, y / height);
-        const isFree = circles.every((circle) => {
-            const distance = Math.sqrt((circle.x - x) ** 2 + (circle.y - y) ** 2);
-            radius = Math.min(radius, distance - circle.radius - GAP);
-            return radius >= minRadius;
+        const radius = getFreeRadius(circles, {
+            x,
+            y,
+            minRadius,
+            maxRadius: maxRadius * lerp(0.25, 1, y / height)
         });
         // Early attempts accept only large circles, which leaves the gaps to small ones.
         const isLargeEnough = radius > maxRadius * 0.6 * (1 - attempt / 500);
-        if (isFree && isLargeEnough) circles.push({ x, y, radius });
+        if (radius > 0 && isLargeEnough) circles.push({ x, y, radius });
     }
 
     // The ramp runs towards the light on a dark palette and away from it on a light one.

@@ -1,14 +1,12 @@
 import { range } from "es-toolkit";
 
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { createCircle, transformPoints } from "../../drawing/geometry";
 import { createLinearGradient, createRadialGradient } from "../../drawing/gradient";
 import { TAU, lerp } from "../../drawing/math";
-import {
-    createPolyline,
-    createRoundedPolygon,
-    getPolygonPoints
-} from "../../drawing/path";
+import { createPolyline, createRoundedPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
+import { getPolygonPoints } from "../../drawing/polygons";
+import { createCircle } from "../../drawing/shapes";
 import { pickFocus } from "../../drawing/toneField";
 
 const PIN_COUNT = 9;

@@ -1,11 +1,12 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { mixColors } from "../../drawing/color";
-import { getRectPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
-import { createBand, offsetPoints } from "../../drawing/layers";
 import { createLighting } from "../../drawing/lighting";
 import { TAU, lerp, smoothstep } from "../../drawing/math";
 import { createRoundedPolygon } from "../../drawing/path";
+import { offsetPoints } from "../../drawing/points";
+import { getRectPoints } from "../../drawing/polygons";
+import { createBand } from "../../drawing/shapes";
 
 // Far to near. `strength` is the contrast with the backdrop; `blur` is in piece lengths.
 const LAYERS = [

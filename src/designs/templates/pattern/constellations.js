@@ -1,8 +1,9 @@
 import { mixColors, withAlpha } from "../../drawing/color";
 import { createRadialGradient } from "../../drawing/gradient";
 import { createHexGrid } from "../../drawing/grid";
-import { TAU, getFalloff, getPolarPoint, lerp } from "../../drawing/math";
+import { TAU, getFalloff, lerp } from "../../drawing/math";
 import { createPolyline } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
 import { drawStars } from "../../drawing/stars";
 
 /** Returns a chain of stars that curls around (x, y), so that its lines rarely cross. */

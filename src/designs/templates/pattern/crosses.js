@@ -1,9 +1,10 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { createRotatedGrid, transformPoints } from "../../drawing/geometry";
+import { createRotatedGrid } from "../../drawing/grid";
 import { TAU, lerp, smoothstep } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createBandField } from "../../drawing/toneField";
 

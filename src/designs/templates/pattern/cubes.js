@@ -1,9 +1,9 @@
-import { createRotatedGrid, isNearCanvas } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
-import { offsetPoints } from "../../drawing/layers";
+import { createRotatedGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
 import { clampUnit, lerp, smoothstep } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { isNearCanvas, offsetPoints } from "../../drawing/points";
 import { createSlopeField } from "../../drawing/toneField";
 
 // Below this tone the shading of a face is too faint to see.

@@ -1,6 +1,6 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { createRotatedGrid } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
+import { createRotatedGrid, getHexGridOptions } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
 import { TAU, lerp } from "../../drawing/math";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
@@ -14,9 +14,7 @@ export const drawDots = (scene) => {
     const applyLight = createLighting(palette);
 
     const cells = createRotatedGrid(scene, {
-        cellWidth: spacing,
-        cellHeight: (spacing * Math.sqrt(3)) / 2,
-        rowOffset: 0.5,
+        ...getHexGridOptions(spacing),
         rotation: random.getNumber(0, TAU),
         margin: spacing / 2
     });

@@ -1,13 +1,8 @@
 import { shadeColor } from "../../drawing/color";
 import { createLinearGradient } from "../../drawing/gradient";
-import {
-    createArea,
-    createBand,
-    getBottom,
-    getTop,
-    offsetPoints
-} from "../../drawing/layers";
 import { lerp, sampleRange } from "../../drawing/math";
+import { getBottom, getTop, offsetPoints } from "../../drawing/points";
+import { createArea, createBand } from "../../drawing/shapes";
 
 /** Hills under a low sun. Size: hill and sun size. Weight: hill height. */
 export const drawDunes = (scene) => {

@@ -1,6 +1,7 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { TAU, getPolarPoint, lerp } from "../../drawing/math";
+import { TAU, lerp } from "../../drawing/math";
 import { createSpline } from "../../drawing/path";
+import { getPolarPoint, isNearCanvas } from "../../drawing/points";
 
 const ATTEMPT_COUNT = 700;
 
@@ -22,12 +23,12 @@ export const drawFlowField = (scene) => {
             pointsByCell.get(key + offset)?.some(isNear)
         );
     };
-    const isInside = ([x, y]) => x > -60 && x < width + 60 && y > -60 && y < height + 60;
+    const isInside = ([x, y]) => isNearCanvas(scene, x, y, 60);
 
-    const tracePoints = (start, direction, maxCount) => {
+    const tracePoints = (start, direction, maxPointCount) => {
         const points = [];
         let point = start;
-        while (points.length < maxCount && isInside(point) && isFree(point)) {
+        while (points.length < maxPointCount && isInside(point) && isFree(point)) {
             points.push(point);
             point = getPolarPoint(
                 ...point,
@@ -41,10 +42,10 @@ export const drawFlowField = (scene) => {
     fillVerticalBackdrop(scene, (ratio) => palette.getColor(ratio * 0.1));
     for (let attempt = 0; attempt < ATTEMPT_COUNT; attempt++) {
         const start = [random.getNumber(0, width), random.getNumber(0, height)];
-        const maxCount = random.getNumber(120, 520) / spacing;
+        const maxPointCount = random.getNumber(120, 520) / spacing;
         const points = [
-            ...tracePoints(start, -1, maxCount).slice(1).reverse(),
-            ...tracePoints(start, 1, maxCount)
+            ...tracePoints(start, -1, maxPointCount).slice(1).reverse(),
+            ...tracePoints(start, 1, maxPointCount)
         ];
         if (points.length < 3) continue;
 

@@ -1,12 +1,10 @@
-import {
-    createRotatedGrid,
-    createWarpedPolygon,
-    getRectPoints,
-    transformPoints
-} from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
+import { createRotatedGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
-import { TAU, getPolarPoint, lerp, sampleRange, smoothstep } from "../../drawing/math";
+import { TAU, lerp, sampleRange, smoothstep } from "../../drawing/math";
+import { getPolarPoint, transformPoints } from "../../drawing/points";
+import { getRectPoints } from "../../drawing/polygons";
+import { createWarpedPolygon } from "../../drawing/shapes";
 
 const GRADIENT_STOP_COUNT = 96;
 

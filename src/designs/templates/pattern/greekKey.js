@@ -2,8 +2,8 @@ import { range } from "es-toolkit";
 
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { createLinearGradient } from "../../drawing/gradient";
-import { createLighting } from "../../drawing/lighting";
-import { TAU, getFalloff, getPolarPoint, lerp } from "../../drawing/math";
+import { createLighting, getShadingAxis } from "../../drawing/lighting";
+import { TAU, getFalloff, lerp } from "../../drawing/math";
 import { closePath, createArc, joinPaths } from "../../drawing/path";
 import { pickFocus } from "../../drawing/toneField";
 
@@ -51,9 +51,7 @@ export const drawGreekKey = (scene) => {
         const colors = [0.55, 1.05, 0.7, 1, 0.5].map((ratio) =>
             palette.getColor(tone * ratio)
         );
-        const axis = [-1, 1].map((sign) =>
-            getPolarPoint(0, 0, sign * getRadius(5), 1 - rotation)
-        );
+        const axis = getShadingAxis(getRadius(5), rotation);
         const metal = createLinearGradient(...axis, colors);
         const shadowColor = applyLight(palette.getColor(tone * 0.2), -0.4 * tone);
         const depth = lineWidth * scale * 0.35;

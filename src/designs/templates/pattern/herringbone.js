@@ -1,12 +1,9 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import {
-    createRotatedGrid,
-    getRectPoints,
-    insetPolygon,
-    transformPoints
-} from "../../drawing/geometry";
-import { lerp, lerpPoint } from "../../drawing/math";
+import { createRotatedGrid } from "../../drawing/grid";
+import { lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { lerpPoint, transformPoints } from "../../drawing/points";
+import { getRectPoints, insetPolygon } from "../../drawing/polygons";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createBandField } from "../../drawing/toneField";
 

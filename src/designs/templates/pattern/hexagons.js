@@ -1,7 +1,8 @@
-import { isNearCanvas } from "../../drawing/geometry";
 import { createHexGrid } from "../../drawing/grid";
 import { getRatios, lerp } from "../../drawing/math";
-import { createPolygon, getPolygonPoints } from "../../drawing/path";
+import { createPolygon } from "../../drawing/path";
+import { isNearCanvas } from "../../drawing/points";
+import { getPolygonPoints } from "../../drawing/polygons";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 

@@ -1,7 +1,8 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { createRotatedGrid, transformPoints } from "../../drawing/geometry";
+import { createRotatedGrid } from "../../drawing/grid";
 import { lerp, smoothstep } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createSlopeField } from "../../drawing/toneField";
 

@@ -2,10 +2,10 @@ import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { withAlpha } from "../../drawing/color";
-import { QUARTER_TURN, transformPoints } from "../../drawing/geometry";
 import { createLighting } from "../../drawing/lighting";
-import { getRatios, lerp, sampleRange } from "../../drawing/math";
+import { QUARTER_TURN, getRatios, lerp, sampleRange } from "../../drawing/math";
 import { closePath, createSpline } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
 import { fillTiles } from "../../drawing/tiles";
 
 const LEAFLET_COUNT = 19;

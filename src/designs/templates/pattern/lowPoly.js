@@ -3,8 +3,9 @@ import { Delaunay } from "d3-delaunay";
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { shadeColor } from "../../drawing/color";
 import { createHexGrid } from "../../drawing/grid";
-import { lerp, lerpPoint } from "../../drawing/math";
+import { lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { lerpPoint } from "../../drawing/points";
 
 /** Returns the slope of the plane through three [x, y, z] points, towards the upper left. */
 const getFacetSlope = ([a, b, c]) => {

@@ -1,11 +1,6 @@
-import {
-    getFalloff,
-    lerp,
-    rotatePoint,
-    sampleRange,
-    smoothstep
-} from "../../drawing/math";
+import { getFalloff, lerp, sampleRange, smoothstep } from "../../drawing/math";
 import { closePath, createPolyline, createSpline, joinPaths } from "../../drawing/path";
+import { rotatePoint } from "../../drawing/points";
 
 const BAND_COUNT = 34;
 const MARGIN = 520;
@@ -23,17 +18,17 @@ export const drawMarble = ({ painter, palette, random, width, height, size, weig
     }));
 
     // Each eddy is a smooth one-to-one map, so the stirred band edges never cross.
-    const stirPoint = (start) =>
+    const warpPoint = (start) =>
         eddies.reduce((point, { center, radius, twist }) => {
             const distance = Math.hypot(point[0] - center[0], point[1] - center[1]);
             if (distance > radius * 2.6) return point;
             return rotatePoint(point, center, twist * getFalloff(distance, radius));
         }, start);
 
-    const fillBelow = (baseY, color) => {
+    const fillBelowEdge = (baseY, color) => {
         const edge = sampleRange(84, (ratio) => {
             const x = lerp(-MARGIN, width + MARGIN, ratio);
-            return stirPoint([x, baseY + slope * (x - width / 2)]);
+            return warpPoint([x, baseY + slope * (x - width / 2)]);
         });
         const frame = createPolyline([
             [width + MARGIN, height * 2],
@@ -50,13 +45,13 @@ export const drawMarble = ({ painter, palette, random, width, height, size, weig
             lerp(0.03, 0.55, depth) + lerp(0.04, 0.26, depth) * Math.sin(index * 0.9);
         const hasVein = random.getBoolean(0.45);
         if (hasVein) {
-            fillBelow(
+            fillBelowEdge(
                 baseY,
                 palette.getColor(lerp(0.1, 1.1, smoothstep(0, 0.75, depth)))
             );
         }
         const veinWidth = hasVein ? bandHeight * lerp(0.04, 0.45, weight) : 0;
-        fillBelow(
+        fillBelowEdge(
             baseY + veinWidth,
             palette.getColor(tone + random.getNumber(-0.03, 0.03))
         );

@@ -1,13 +1,11 @@
 import { minBy } from "es-toolkit";
 
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import {
-    createRotatedGrid,
-    getRectPoints,
-    transformPoints
-} from "../../drawing/geometry";
+import { createRotatedGrid } from "../../drawing/grid";
 import { getFalloff, lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
+import { getRectPoints } from "../../drawing/polygons";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 
@@ -25,30 +23,30 @@ const getCellKey = (column, row) => column * 1000 + row;
 
 /** Returns a tree over `cells` as `{ cell, parent, distance }`, rooted at `start`. */
 const carvePassages = (random, cells, start) => {
-    const unvisited = new Map(
+    const unvisitedCells = new Map(
         cells.map((cell) => [getCellKey(cell.column, cell.row), cell])
     );
     const passages = [];
-    const active = [{ cell: start, distance: 0, branchCount: 0 }];
-    unvisited.delete(getCellKey(start.column, start.row));
+    const activeNodes = [{ cell: start, distance: 0, branchCount: 0 }];
+    unvisitedCells.delete(getCellKey(start.column, start.row));
 
-    while (active.length > 0) {
+    while (activeNodes.length > 0) {
         // The newest cell extends a corridor and the oldest starts a branch.
-        const index = random.getBoolean(0.8) ? active.length - 1 : 0;
-        const { cell: parent, distance, branchCount } = active[index];
+        const index = random.getBoolean(0.8) ? activeNodes.length - 1 : 0;
+        const { cell: parent, distance, branchCount } = activeNodes[index];
         const keys = DIRECTIONS.map((step) =>
             getCellKey(parent.column + step[0], parent.row + step[1])
-        ).filter((key) => unvisited.has(key));
+        ).filter((key) => unvisitedCells.has(key));
         if (keys.length === 0 || branchCount === getMaxBranchCount(distance)) {
-            active.splice(index, 1);
+            activeNodes.splice(index, 1);
             continue;
         }
         const key = random.pickItem(keys);
-        const passage = { cell: unvisited.get(key), parent, distance: distance + 1 };
-        unvisited.delete(key);
+        const passage = { cell: unvisitedCells.get(key), parent, distance: distance + 1 };
+        unvisitedCells.delete(key);
         passages.push(passage);
-        active[index].branchCount++;
-        active.push({ ...passage, branchCount: 0 });
+        activeNodes[index].branchCount++;
+        activeNodes.push({ ...passage, branchCount: 0 });
     }
     return passages;
 };
@@ -66,10 +64,10 @@ export const drawMaze = (scene) => {
         margin: cellWidth
     });
     const start = minBy(cells, ({ x, y }) => Math.hypot(x - focusX, y - focusY));
-    const half = corridorWidth / 2;
+    const halfWidth = corridorWidth / 2;
     const corridor = getRectPoints(
-        -half,
-        -half,
+        -halfWidth,
+        -halfWidth,
         cellWidth + corridorWidth,
         corridorWidth
     );

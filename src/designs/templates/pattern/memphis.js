@@ -1,17 +1,18 @@
 import { mixColors, withAlpha } from "../../drawing/color";
-import { createCircle, isNearCanvas } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createGrid, createHexGrid } from "../../drawing/grid";
-import { createLighting } from "../../drawing/lighting";
-import { TAU, getPolarPoint, lerp, sampleRange, smoothstep } from "../../drawing/math";
+import { createLighting, getShadingAxis } from "../../drawing/lighting";
+import { TAU, lerp, sampleRange, smoothstep } from "../../drawing/math";
 import {
     closePath,
     createArc,
     createPolygon,
     createPolyline,
-    createSpline,
-    getPolygonPoints
+    createSpline
 } from "../../drawing/path";
+import { isNearCanvas } from "../../drawing/points";
+import { getPolygonPoints } from "../../drawing/polygons";
+import { createCircle } from "../../drawing/shapes";
 
 const createWave = (createCurve, amplitude) =>
     createCurve(
@@ -88,7 +89,7 @@ export const drawMemphis = (scene) => {
             palette.accents[(cell.column + cell.row * 2) % palette.accents.length],
             lerp(0.18, 1, presence)
         );
-        const axis = [-1, 1].map((radius) => getPolarPoint(0, 0, radius, 1 - rotation));
+        const axis = getShadingAxis(1, rotation);
         const drawMotif = (offset, fill) =>
             painter.withTransform(
                 { x: x + offset * 0.6, y: y + offset, rotation, scale },

@@ -1,5 +1,6 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { getFalloff, getPolarPoint, lerp, smoothstep } from "../../drawing/math";
+import { getFalloff, lerp, smoothstep } from "../../drawing/math";
+import { getPolarPoint } from "../../drawing/points";
 import { pickFocus } from "../../drawing/toneField";
 
 const MAX_RADIUS = 1000;

@@ -2,10 +2,10 @@ import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { mixColors } from "../../drawing/color";
-import { getRectPoints, insetPolygon } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
 import { lerp, smoothstep } from "../../drawing/math";
+import { getRectPoints, insetPolygon } from "../../drawing/polygons";
 
 /** Splits `panel` across its longer side until each part is shorter than `getMaxSide(y)`. */
 const splitPanel = (random, panel, getMaxSide) => {
@@ -36,7 +36,7 @@ export const drawMondrian = (scene) => {
     const fillPanel = (panel, color) => {
         const outline = getRectPoints(panel.x, panel.y, panel.width, panel.height);
         const [[left, top], , [right, bottom]] = insetPolygon(outline, barWidth / 2);
-        const fillFrom = (offset, fill) =>
+        const fillInsetRect = (offset, fill) =>
             painter.fillRect(
                 left + offset,
                 top + offset,
@@ -52,9 +52,9 @@ export const drawMondrian = (scene) => {
         // Shrinking rectangles make the frame's soft shadow.
         const shadow = lerp(0.12, 0.45, getPresence(top));
         range(5).forEach((step) =>
-            fillFrom(step * 3, applyLight(colors[0], -shadow * (1 - step / 5) ** 2))
+            fillInsetRect(step * 3, applyLight(colors[0], -shadow * (1 - step / 5) ** 2))
         );
-        fillFrom(
+        fillInsetRect(
             15,
             isPlain ? color : createLinearGradient([left, top], [right, bottom], colors)
         );

@@ -1,8 +1,8 @@
-import { isNearCanvas } from "../../drawing/geometry";
 import { createGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
 import { getRatios, lerp } from "../../drawing/math";
 import { closePath, createSpline, joinPaths } from "../../drawing/path";
+import { isNearCanvas } from "../../drawing/points";
 import { createSlopeField } from "../../drawing/toneField";
 
 const LAYER_COUNT = 4;

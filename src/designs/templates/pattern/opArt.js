@@ -1,11 +1,11 @@
 import { clamp, range } from "es-toolkit";
 
 import { withAlpha } from "../../drawing/color";
-import { createCircle } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
-import { createBand } from "../../drawing/layers";
-import { createLighting } from "../../drawing/lighting";
-import { clampUnit, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
+import { LIGHT_ANGLE, createLighting } from "../../drawing/lighting";
+import { clampUnit, lerp, sampleRange } from "../../drawing/math";
+import { getPolarPoint } from "../../drawing/points";
+import { createBand, createCircle } from "../../drawing/shapes";
 import { pickFocus } from "../../drawing/toneField";
 
 const TILT = 0.45;
@@ -79,7 +79,7 @@ export const drawOpArt = (scene) => {
     painter.withTransform({ x, y, rotation, scale: radius }, () => {
         const colors = [1, 0.85, 0.55, 0.22].map(palette.getTone);
         const shading = createRadialGradient(
-            getPolarPoint(0, 0, 0.55, -2.1 - rotation),
+            getPolarPoint(0, 0, 0.55, LIGHT_ANGLE - rotation),
             1.6,
             colors
         );

@@ -1,6 +1,7 @@
 import { shadeColor } from "../../drawing/color";
-import { TAU, lerp, lerpPoint, sampleRange } from "../../drawing/math";
+import { TAU, lerp, sampleRange } from "../../drawing/math";
 import { createPolygon, createRoundedPolygon } from "../../drawing/path";
+import { lerpPoint } from "../../drawing/points";
 import { fillEdgeShadow } from "../../drawing/shadow";
 
 const POINT_COUNT = 56;
@@ -23,7 +24,7 @@ export const drawPaperCut = (scene) => {
         [width + 50, -50]
     ]);
 
-    const getOpening = (ratio) =>
+    const getOpeningPoints = (ratio) =>
         sampleRange(POINT_COUNT + 1, (turn) => {
             const cosine = Math.cos(turn * TAU);
             const sine = Math.sin(turn * TAU);
@@ -40,7 +41,7 @@ export const drawPaperCut = (scene) => {
         });
 
     painter.fillBackground(palette.getColor(1));
-    sampleRange(sheetCount, getOpening).forEach((edgePoints, index) => {
+    sampleRange(sheetCount, getOpeningPoints).forEach((edgePoints, index) => {
         const endPoints = edgePoints.map((point) => {
             const distance = Math.hypot(point[0] - center[0], point[1] - center[1]);
             const exposure = 1 + (0.45 * (center[1] - point[1])) / distance;

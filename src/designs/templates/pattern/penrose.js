@@ -1,7 +1,8 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { insetPolygon, isNearCanvas } from "../../drawing/geometry";
-import { lerp, lerpPoint } from "../../drawing/math";
-import { createPolygon, getPolygonPoints } from "../../drawing/path";
+import { lerp } from "../../drawing/math";
+import { createPolygon } from "../../drawing/path";
+import { isNearCanvas, lerpPoint } from "../../drawing/points";
+import { getPolygonPoints, insetPolygon } from "../../drawing/polygons";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 

@@ -1,8 +1,8 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { shadeColor } from "../../drawing/color";
-import { isNearCanvas } from "../../drawing/geometry";
-import { TAU, getPolarPoint, lerp } from "../../drawing/math";
+import { TAU, lerp } from "../../drawing/math";
 import { closePath, createSpline, joinPaths } from "../../drawing/path";
+import { getPolarPoint, isNearCanvas } from "../../drawing/points";
 
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 const PETAL_COUNT = 150;

@@ -1,18 +1,13 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { QUARTER_TURN, isNearCanvas } from "../../drawing/geometry";
 import { createRadialGradient } from "../../drawing/gradient";
 import { createGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
-import { getPolarPoint, lerp } from "../../drawing/math";
-import {
-    closePath,
-    createArc,
-    createPolygon,
-    getPolygonPoints,
-    joinPaths
-} from "../../drawing/path";
+import { QUARTER_TURN, lerp } from "../../drawing/math";
+import { closePath, createArc, createPolygon, joinPaths } from "../../drawing/path";
+import { getPolarPoint, isNearCanvas } from "../../drawing/points";
+import { getPolygonPoints } from "../../drawing/polygons";
 import { createBandField } from "../../drawing/toneField";
 
 const createQuatrefoil = (x, y, radius) =>

@@ -1,6 +1,6 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { createBand } from "../../drawing/layers";
 import { TAU, lerp, sampleRange } from "../../drawing/math";
+import { createBand } from "../../drawing/shapes";
 
 const RIBBON_COUNT = 3;
 const THREAD_COUNT = 18;

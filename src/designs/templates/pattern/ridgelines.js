@@ -1,6 +1,6 @@
-import { createArea } from "../../drawing/layers";
 import { getFalloff, lerp, sampleRange } from "../../drawing/math";
 import { createSpline } from "../../drawing/path";
+import { createArea } from "../../drawing/shapes";
 
 /** A mountain range drawn as stacked profiles. Size: line spacing. Weight: line width. */
 export const drawRidgelines = (scene) => {
@@ -14,9 +14,9 @@ export const drawRidgelines = (scene) => {
         const spineX = width * (0.5 + meander * getNoise(depth * 1.6, 30));
         const points = sampleRange(30, (ratio) => {
             const x = ratio * width;
-            const crag = 0.5 + 0.5 * getNoise(x / 400, baseY / 480, 2);
+            const elevation = 0.5 + 0.5 * getNoise(x / 400, baseY / 480, 2);
             const envelope = 0.05 + getFalloff(x - spineX, width * 0.3);
-            return [x, baseY - 430 * envelope * crag ** 2];
+            return [x, baseY - 430 * envelope * elevation ** 2];
         });
 
         painter.fillPath(

@@ -1,9 +1,10 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { shadeColor, withAlpha } from "../../drawing/color";
 import { createRadialGradient } from "../../drawing/gradient";
-import { createBand } from "../../drawing/layers";
 import { createLighting } from "../../drawing/lighting";
-import { TAU, getFalloff, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
+import { TAU, getFalloff, lerp, sampleRange } from "../../drawing/math";
+import { getPolarPoint } from "../../drawing/points";
+import { createBand } from "../../drawing/shapes";
 
 // The vertical position and the radius of each drop's ripples, from far to near.
 const DROPS = [

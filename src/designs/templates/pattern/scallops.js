@@ -1,7 +1,7 @@
-import { isNearCanvas } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
 import { getFalloff, lerp, sampleRange } from "../../drawing/math";
+import { isNearCanvas } from "../../drawing/points";
 
 const RING_COUNT = 3;
 

@@ -1,8 +1,9 @@
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { createRotatedGrid, isNearCanvas, transformPoints } from "../../drawing/geometry";
+import { createRotatedGrid } from "../../drawing/grid";
 import { getFaceLight } from "../../drawing/lighting";
-import { getPolarPoint, lerp } from "../../drawing/math";
+import { lerp } from "../../drawing/math";
 import { closePath, createSpline } from "../../drawing/path";
+import { getPolarPoint, isNearCanvas, transformPoints } from "../../drawing/points";
 import { fillTiles } from "../../drawing/tiles";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 
@@ -38,7 +39,7 @@ export const drawShippo = (scene) => {
                     scale: cellWidth
                 });
                 const light = getFaceLight(rotation + (side * Math.PI) / 2);
-                const isStrong = light > 0 === palette.isDark;
+                const isStrong = palette.isDark ? light > 0 : light <= 0;
                 return {
                     path: closePath(createSpline(points)),
                     tone: glow * (isStrong ? 0.92 : 0.62)

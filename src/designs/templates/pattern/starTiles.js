@@ -1,16 +1,16 @@
 import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import {
-    QUARTER_TURN,
-    createRotatedGrid,
-    insetPolygon,
-    isNearCanvas,
-    transformPoints
-} from "../../drawing/geometry";
-import { offsetPoints } from "../../drawing/layers";
-import { TAU, getPolarPoint, lerp } from "../../drawing/math";
+import { createRotatedGrid } from "../../drawing/grid";
+import { QUARTER_TURN, TAU, lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import {
+    getPolarPoint,
+    isNearCanvas,
+    offsetPoints,
+    transformPoints
+} from "../../drawing/points";
+import { insetPolygon } from "../../drawing/polygons";
 import { fillTiles } from "../../drawing/tiles";
 import { createSlopeField } from "../../drawing/toneField";
 

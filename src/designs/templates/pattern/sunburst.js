@@ -3,8 +3,9 @@ import { range } from "es-toolkit";
 import { fillGlowBackdrop } from "../../drawing/backdrop";
 import { createLinearGradient, createRadialGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
-import { TAU, getPolarPoint, lerp } from "../../drawing/math";
+import { TAU, lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
 
 /** An art deco sun with faceted rays. Size: sun size. Weight: ray width. */
 export const drawSunburst = (scene) => {

@@ -1,10 +1,10 @@
 import { range } from "es-toolkit";
 
 import { withAlpha } from "../../drawing/color";
-import { getRectPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { lerp, sampleRange, smoothstep } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { getRectPoints } from "../../drawing/polygons";
 
 const TWILL_PERIOD = 13;
 

@@ -2,11 +2,11 @@ import { range } from "es-toolkit";
 
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
 import { mixColors } from "../../drawing/color";
-import { transformPoints } from "../../drawing/geometry";
 import { createLinearGradient } from "../../drawing/gradient";
 import { createLighting } from "../../drawing/lighting";
 import { TAU, lerp, smoothstep } from "../../drawing/math";
 import { createRoundedPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
 import { createSlopeField } from "../../drawing/toneField";
 
 // Large to small: the chip radius relative to the largest, and the placement attempts.

@@ -1,7 +1,8 @@
-import { insetPolygon, isNearCanvas } from "../../drawing/geometry";
 import { createHexGrid } from "../../drawing/grid";
-import { lerp, lerpPoint } from "../../drawing/math";
+import { lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { isNearCanvas, lerpPoint } from "../../drawing/points";
+import { insetPolygon } from "../../drawing/polygons";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createBandField } from "../../drawing/toneField";
 

@@ -1,8 +1,9 @@
 import { fillVerticalBackdrop } from "../../drawing/backdrop";
-import { createRotatedGrid } from "../../drawing/geometry";
+import { createRotatedGrid } from "../../drawing/grid";
 import { createLighting } from "../../drawing/lighting";
-import { getPolarPoint, lerp } from "../../drawing/math";
+import { lerp } from "../../drawing/math";
 import { createArc } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
 import { createSlopeGradients } from "../../drawing/toneField";
 
 /** Glossy tubes that wind through a grid. Size: tile size. Weight: tube width. */

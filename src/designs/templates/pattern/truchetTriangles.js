@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 
 import { fillGlowBackdrop } from "../../drawing/backdrop";
-import { transformPoints } from "../../drawing/geometry";
 import { lerp } from "../../drawing/math";
 import { createPolygon } from "../../drawing/path";
+import { transformPoints } from "../../drawing/points";
 import { fillRaisedTiles } from "../../drawing/tiles";
 import { createGlowField, pickFocus } from "../../drawing/toneField";
 
@@ -28,9 +28,9 @@ export const drawTruchetTriangles = (scene) => {
     const tiles = range(columnCount * rowCount).flatMap((index) => {
         const column = index % columnCount;
         const row = Math.floor(index / columnCount);
-        const low = Math.min(column % blockSize, row % blockSize);
-        const high = Math.max(column % blockSize, row % blockSize);
-        const turn = turns[low * blockSize + high] * (column < row ? 1 : -1);
+        const minIndex = Math.min(column % blockSize, row % blockSize);
+        const maxIndex = Math.max(column % blockSize, row % blockSize);
+        const turn = turns[minIndex * blockSize + maxIndex] * (column < row ? 1 : -1);
         const x = (column + 0.5) * cellWidth;
         const y = (row + 0.5) * cellWidth;
         const points = transformPoints(triangle, {

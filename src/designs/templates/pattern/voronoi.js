@@ -1,16 +1,33 @@
 import { Delaunay } from "d3-delaunay";
 
 import { shadeColor } from "../../drawing/color";
-import { offsetPoints } from "../../drawing/layers";
-import { getFalloff, lerp, lerpPoint } from "../../drawing/math";
+import { TAU, getFalloff, lerp } from "../../drawing/math";
 import { createRoundedPolygon } from "../../drawing/path";
+import {
+    getMeanPoint,
+    getPolarPoint,
+    lerpPoint,
+    offsetPoints
+} from "../../drawing/points";
 
 const MARGIN = 200;
 
-const getCenter = (points) =>
-    [0, 1].map(
-        (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length
-    );
+/** Returns jittered rings of points around `center`, ever farther apart. */
+const createSites = (random, { center, cellSize, maxRadius }) => {
+    const sites = [];
+    let radius = cellSize * 0.6;
+    while (radius < maxRadius) {
+        const spacing = cellSize * (1 + radius / 900);
+        const siteCount = Math.round((TAU * radius) / spacing);
+        for (let index = 0; index < siteCount; index++) {
+            const angle = ((index + random.getNumber(0, 0.7)) / siteCount) * TAU;
+            const distance = radius + spacing * random.getNumber(-0.36, 0.36);
+            sites.push(getPolarPoint(...center, distance, angle));
+        }
+        radius += spacing;
+    }
+    return sites;
+};
 
 /** Pebbles that shrink towards a light. Size: cell size. Weight: gap between cells. */
 export const drawVoronoi = ({
@@ -29,21 +46,11 @@ export const drawVoronoi = ({
     const cellSize = lerp(60, 150, size);
     const gap = cellSize * lerp(0.03, 0.2, weight);
 
-    const sites = [];
-    for (let radius = cellSize * 0.6; radius < Math.hypot(width, height);) {
-        const spacing = cellSize * (1 + radius / 900);
-        const siteCount = Math.round((Math.PI * 2 * radius) / spacing);
-        for (let index = 0; index < siteCount; index++) {
-            const angle = ((index + random.getNumber(0, 0.7)) / siteCount) * Math.PI * 2;
-            const distance = radius + spacing * random.getNumber(-0.36, 0.36);
-            sites.push([
-                light[0] + Math.cos(angle) * distance,
-                light[1] + Math.sin(angle) * distance
-            ]);
-        }
-        radius += spacing;
-    }
-
+    const sites = createSites(random, {
+        center: light,
+        cellSize,
+        maxRadius: Math.hypot(width, height)
+    });
     const diagram = Delaunay.from(sites).voronoi([
         -MARGIN,
         -MARGIN,
@@ -52,7 +59,7 @@ export const drawVoronoi = ({
     ]);
     for (const polygon of diagram.cellPolygons()) {
         const corners = polygon.slice(1);
-        const center = getCenter(corners);
+        const center = getMeanPoint(corners);
         const pebble = corners.map((corner) => {
             const distance = Math.hypot(corner[0] - center[0], corner[1] - center[1]);
             return lerpPoint(corner, center, Math.min(gap / distance, 1));

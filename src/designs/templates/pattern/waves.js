@@ -1,6 +1,7 @@
 import { shadeColor } from "../../drawing/color";
-import { createArea, getBottom, offsetPoints } from "../../drawing/layers";
 import { TAU, lerp, sampleRange } from "../../drawing/math";
+import { getBottom, offsetPoints } from "../../drawing/points";
+import { createArea } from "../../drawing/shapes";
 
 /** Swells that roll down the screen in bands. Size: band width. Weight: wave height. */
 export const drawWaves = (scene) => {

@@ -20,13 +20,12 @@ export const drawEpicycles = (scene) => {
             const innerAngle = angle - petalCount * ratio * TAU;
             const outerAngle = angle + petalCount * ratio * TAU;
             const scale = lerp(1, 0.07, depth ** 0.85);
-            return [Math.cos, Math.sin].map(
-                (project) =>
-                    scale *
-                    (0.82 * project(angle) +
-                        innerRadius * project(innerAngle) +
-                        outerRadius * project(outerAngle))
-            );
+            const getCoordinate = (projectAngle) =>
+                scale *
+                (0.82 * projectAngle(angle) +
+                    innerRadius * projectAngle(innerAngle) +
+                    outerRadius * projectAngle(outerAngle));
+            return [getCoordinate(Math.cos), getCoordinate(Math.sin)];
         }).slice(1);
 
     withRosetteFrame(scene, (strokeWidth) =>

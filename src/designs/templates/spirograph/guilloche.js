@@ -1,5 +1,6 @@
-import { TAU, getPolarPoint, lerp, sampleRange } from "../../drawing/math";
+import { TAU, lerp, sampleRange } from "../../drawing/math";
 import { createRoundedPolygon } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
 import { withRosetteFrame } from "../../drawing/rosette";
 
 const BAND_EDGES = [1, 0.7, 0.42, 0.14];
@@ -9,7 +10,7 @@ const STRAND_COUNTS = [6, 5, 4];
 export const drawGuilloche = (scene) => {
     const { painter, palette, random } = scene;
     const lobeCount = random.pickItem([6, 8, 10, 12]);
-    const edges = BAND_EDGES.map((radius, index) => {
+    const edgeFunctions = BAND_EDGES.map((radius, index) => {
         const ripple = (-1) ** index * random.getNumber(0.05, 0.1);
         return (angle) => radius * (1 + ripple * Math.cos(lobeCount * (angle + TAU / 4)));
     });
@@ -25,7 +26,11 @@ export const drawGuilloche = (scene) => {
                     return getPolarPoint(
                         0,
                         0,
-                        lerp(edges[band + 1](angle), edges[band](angle), wave),
+                        lerp(
+                            edgeFunctions[band + 1](angle),
+                            edgeFunctions[band](angle),
+                            wave
+                        ),
                         angle
                     );
                 });

@@ -1,5 +1,6 @@
-import { TAU, lerp, lerpPoint, sampleRange } from "../../drawing/math";
+import { TAU, lerp, sampleRange } from "../../drawing/math";
 import { createSpline } from "../../drawing/path";
+import { lerpPoint } from "../../drawing/points";
 import { withRosetteFrame } from "../../drawing/rosette";
 
 const SWING_COUNT = 44;
@@ -33,8 +34,9 @@ export const drawHarmonograph = (scene) => {
             const points = sampleRange(POINTS_PER_SWING + 2, (_, index) =>
                 getPoint(swing + index / POINTS_PER_SWING)
             );
+            const lastIndex = points.length - 1;
             points[0] = lerpPoint(points[0], points[1], 0.5);
-            points.push(lerpPoint(points.pop(), points[points.length - 1], 0.5));
+            points[lastIndex] = lerpPoint(points[lastIndex], points[lastIndex - 1], 0.5);
             const color = palette.getColor(lerp(0.28, 1, swing / SWING_COUNT));
             painter.strokePath(createSpline(points), color, strokeWidth);
         }

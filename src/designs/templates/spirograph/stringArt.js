@@ -1,6 +1,7 @@
 import { createRadialGradient } from "../../drawing/gradient";
-import { TAU, getPolarPoint, sampleRange } from "../../drawing/math";
+import { TAU, sampleRange } from "../../drawing/math";
 import { createPolyline } from "../../drawing/path";
+import { getPolarPoint } from "../../drawing/points";
 import { withRosetteFrame } from "../../drawing/rosette";
 
 const PIN_COUNT = 200;

@@ -1,10 +1,7 @@
-import {
-    QUARTER_TURN,
-    createRotatedGrid,
-    getRectPoints,
-    insetPolygon,
-    transformPoints
-} from "@/designs/drawing/geometry";
+import { createRotatedGrid } from "@/designs/drawing/grid";
+import { QUARTER_TURN } from "@/designs/drawing/math";
+import { transformPoints } from "@/designs/drawing/points";
+import { getRectPoints, insetPolygon } from "@/designs/drawing/polygons";
 
 test("transformPoints scales and rotates before it translates", () => {
     const transform = { x: 10, y: 20, rotation: QUARTER_TURN, scale: 3 };
