@@ -1,12 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import {
-    enterName,
-    getCellLabels,
-    pressButton,
-    pressControl,
-    reopenApp
-} from "../support/albumScreens";
+import { getCellLabels, reopenApp } from "../support/albumScreens";
+import { enterName, pressButton, pressControl } from "../support/controls";
 import { createPhotos } from "../support/photos";
 import { renderApp } from "../support/renderApp";
 

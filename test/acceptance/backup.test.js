@@ -4,7 +4,7 @@ import {
     createBackupFile,
     createTestLibrary,
     readLibrary,
-    startOtherPhone
+    startAppOnOtherDevice
 } from "../support/backups";
 import { createPhoto } from "../support/photos";
 import { flushUpdates, renderApp } from "../support/renderApp";
@@ -18,7 +18,7 @@ const pressButton = async (name) => {
 /** Opens Settings on a phone with one album, and picks `file` for a restore. */
 const startRestore = async (file) => {
     const app = await renderApp({
-        ...(await startOtherPhone({ name: "Old", pictureCount: 1 })),
+        ...(await startAppOnOtherDevice({ name: "Old", pictureCount: 1 })),
         initialUrl: "/settings"
     });
     app.services.pickers.queueBackupFile(file);
@@ -132,7 +132,7 @@ describe("Restore", () => {
     });
 
     test("recovers from unreadable stored data", async () => {
-        const { services } = await startOtherPhone({ pictureCount: 1 });
+        const { services } = await startAppOnOtherDevice({ pictureCount: 1 });
         await services.storage.set({ albums: "{" });
         await renderApp(await createTestStore({ services }));
         services.pickers.queueBackupFile(backupFile);

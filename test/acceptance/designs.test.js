@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { DESIGN_CATALOG } from "@/designs/catalog";
 
-import { getCellLabels, pressButton, pressControl } from "../support/albumScreens";
+import { getCellLabels } from "../support/albumScreens";
+import { pressButton, pressControl } from "../support/controls";
 import { getDesignDifference } from "../support/designPixels";
 import {
     enterColorCode,

@@ -4,14 +4,14 @@ import { router } from "expo-router";
 
 import { decodeImage, renderImage } from "@/rendering/skiaResources";
 
+import { pressButton } from "../support/controls";
 import { decodeBitmap, getMeanDifference, readBitmap } from "../support/pixels";
 import { flushUpdates, renderApp } from "../support/renderApp";
 import {
     SCREEN_SIZE,
     createAlbumStore,
     createGridPhoto,
-    layOutFramer,
-    pressControl
+    layOutFramer
 } from "../support/viewerScreens";
 
 test("check 7: the current lock wallpaper matches the region framed at 2x", async () => {
@@ -26,13 +26,13 @@ test("check 7: the current lock wallpaper matches the region framed at 2x", asyn
     );
     await renderApp({ ...testApp, initialUrl: `/viewer/album?albumId=${albumId}` });
 
-    await pressControl("Frame for Lock");
+    await pressButton("Frame for Lock");
     layOutFramer();
-    await pressControl("Zoom in");
-    await pressControl("Zoom in");
-    await pressControl("Save");
-    await pressControl("Set now");
-    await pressControl("Lock screen");
+    await pressButton("Zoom in");
+    await pressButton("Zoom in");
+    await pressButton("Save");
+    await pressButton("Set now");
+    await pressButton("Lock screen");
     act(() => router.navigate("/viewer/current?target=lock"));
     await flushUpdates();
 

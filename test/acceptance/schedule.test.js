@@ -4,7 +4,7 @@ import { minutesToMilliseconds } from "date-fns";
 import { savePictureCrop } from "@/operations/pictures";
 import { selectQueue } from "@/state/selectors/rotation";
 
-import { pressButton, pressControl } from "../support/albumScreens";
+import { pressButton, pressControl } from "../support/controls";
 import { createPhotos } from "../support/photos";
 import { decodeBitmap, fillRect, getPixel } from "../support/pixels";
 import { getCurrentPicture, getPictureIds } from "../support/scenarios";

@@ -20,7 +20,7 @@ import { renderDesign } from "@/designs/renderDesign";
 import { renderImage } from "@/rendering/skiaResources";
 import { selectCurrentPicture } from "@/state/selectors/rotation";
 
-import { pressButton, pressControl } from "../support/albumScreens";
+import { pressButton, pressControl } from "../support/controls";
 import { getDesignDifference } from "../support/designPixels";
 import {
     enterColorCode,

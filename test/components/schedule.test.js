@@ -5,7 +5,7 @@ import { activateManualMode, saveMode } from "@/operations/modes";
 import { chooseSource, updateSettings } from "@/operations/schedule";
 import { selectModes, selectTimeRules } from "@/state/selectors/schedule";
 
-import { enterName, pressButton, pressControl } from "../support/albumScreens";
+import { enterName, pressButton, pressControl } from "../support/controls";
 import { renderApp } from "../support/renderApp";
 import {
     addTestRule,

@@ -13,7 +13,7 @@ import {
     createTestLibrary,
     readLibrary,
     restoreBackupFile,
-    startOtherPhone
+    startAppOnOtherDevice
 } from "../support/backups";
 import { createFakeServices } from "../support/fakeServices";
 import { createKillableServices, interceptCalls } from "../support/faults";
@@ -47,7 +47,7 @@ beforeAll(async () => {
     );
     albumId = app.albumId;
     oldLibrary = await readUserData(app);
-    backupFile = await createBackupFile(await startOtherPhone({ pictureCount: 2 }));
+    backupFile = await createBackupFile(await startAppOnOtherDevice({ pictureCount: 2 }));
     // The injected errors are logged.
     jest.spyOn(console, "error").mockImplementation(() => {});
 });

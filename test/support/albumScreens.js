@@ -1,23 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { createAlbum } from "@/operations/albums";
-import { rescanAlbum } from "@/operations/import/rescan";
-
 import { flushUpdates } from "./renderApp";
-
-// A query by label is several times faster than one by role and name.
-export const pressControl = async (role, label) => {
-    const control = await screen.findByLabelText(label);
-    expect(control.props.role ?? control.props.accessibilityRole).toBe(role);
-    fireEvent.press(control);
-    await flushUpdates();
-};
-
-export const pressButton = (label) => pressControl("button", label);
-
-export const enterName = (name) =>
-    fireEvent.changeText(screen.getByLabelText("Name"), name);
+import { followTestDirectory } from "./scenarios";
 
 /** Returns the labels of the mounted cells of an album's grid. */
 export const getCellLabels = () =>
@@ -39,10 +24,5 @@ export const reopenApp = async () => {
 };
 
 /** Creates the album "Camera roll", which follows a directory "Camera" holding `files`. */
-export const addFollowedAlbum = async ({ store, services }, files) => {
-    services.directories.addFiles("Camera", files);
-    const directory = services.directories.grantAccess("Camera");
-    const albumId = await store.dispatch(createAlbum({ name: "Camera roll", directory }));
-    await store.dispatch(rescanAlbum(albumId));
-    return albumId;
-};
+export const addFollowedAlbum = (app, files) =>
+    followTestDirectory(app, files, { name: "Camera roll" });

@@ -33,7 +33,7 @@ export const createTestLibrary = async (services) => {
 };
 
 /** Starts an app on a phone with other ids, screen size and document directory. */
-export const startOtherPhone = (options) =>
+export const startAppOnOtherDevice = (options) =>
     createTestStore({
         services: createFakeServices({
             seed: 2,

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { selectAlbumPictures } from "@/state/selectors/pictures";
 
-import { pressButton } from "./albumScreens";
+import { pressButton } from "./controls";
 
 export const getPicturesByAlbumName = (store, albumName) => {
     const state = store.getState();

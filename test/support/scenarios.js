@@ -33,11 +33,11 @@ export const enableDeviceMode = ({ store }, kind, homeAlbumId) => {
 export const followTestDirectory = async (
     { store, services },
     files,
-    { isScanned = true } = {}
+    { name = "Camera", isScanned = true } = {}
 ) => {
     services.directories.addFiles("Camera", files);
     const directory = services.directories.grantAccess("Camera");
-    const albumId = await store.dispatch(createAlbum({ name: "Camera", directory }));
+    const albumId = await store.dispatch(createAlbum({ name, directory }));
     if (isScanned) await store.dispatch(rescanAlbum(albumId));
     return albumId;
 };

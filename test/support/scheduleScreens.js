@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
 
-import { pressButton, pressControl } from "./albumScreens";
+import { pressButton, pressControl } from "./controls";
 import { flushUpdates, renderApp } from "./renderApp";
 import { getCurrentPicture } from "./scenarios";
 import { addTestAlbum, createTestStore } from "./testStore";

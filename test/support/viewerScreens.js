@@ -6,7 +6,6 @@ import { selectAlbumPictures } from "@/state/selectors/pictures";
 import { createFakeServices } from "./fakeServices";
 import { createPhoto } from "./photos";
 import { decodeBitmap, drawColorGrid, readBitmap } from "./pixels";
-import { flushUpdates } from "./renderApp";
 import { addTestAlbum, createTestStore } from "./testStore";
 
 export const SCREEN_SIZE = { width: 108, height: 240 };
@@ -23,11 +22,6 @@ export const createAlbumStore = async ({ screenSize = SCREEN_SIZE, ...albumOptio
     const albumId = await addTestAlbum(testApp, { name: "Travels", ...albumOptions });
     const pictures = selectAlbumPictures(testApp.store.getState(), albumId);
     return { ...testApp, albumId, pictures };
-};
-
-export const pressControl = async (name, role = "button") => {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await flushUpdates();
 };
 
 /** Jest lays nothing out, and the Framer draws only in a measured stage. */

@@ -7,7 +7,7 @@ import {
     createBackupFile,
     createTestLibrary,
     restoreBackupFile,
-    startOtherPhone
+    startAppOnOtherDevice
 } from "../../support/backups";
 import { createTestStore } from "../../support/testStore";
 
@@ -132,7 +132,7 @@ describe("a library with a missing picture file", () => {
 
     test("gives a backup that restores the other pictures", async () => {
         const app = await createDamagedLibrary();
-        const otherApp = await startOtherPhone();
+        const otherApp = await startAppOnOtherDevice();
         const getIds = ({ store }) =>
             selectAllPictures(store.getState()).map(({ id }) => id);
 

@@ -13,7 +13,7 @@ import {
     createTestLibrary,
     mutateManifest,
     restoreBackupFile,
-    startOtherPhone,
+    startAppOnOtherDevice,
     transformEntries,
     transformManifestText
 } from "../../support/backups";
@@ -127,7 +127,7 @@ describe.each([
     let error;
 
     beforeAll(async () => {
-        app = await startOtherPhone({ pictureCount: 2 });
+        app = await startAppOnOtherDevice({ pictureCount: 2 });
         expectedPhone = readPhone(app);
         error = await restoreBackupFile(app, createFile()).catch((error) => error);
     });
@@ -147,7 +147,7 @@ describe.each([
 
 describe("free space", () => {
     test("is checked before the file is copied", async () => {
-        const app = await startOtherPhone();
+        const app = await startAppOnOtherDevice();
         app.services.files.setFreeBytes(1000000);
 
         await expect(restoreBackupFile(app, backupFile)).rejects.toMatchObject({
@@ -157,7 +157,7 @@ describe("free space", () => {
     });
 
     test("is checked against the uncompressed size", async () => {
-        const app = await startOtherPhone();
+        const app = await startAppOnOtherDevice();
         const file = transformEntries(backupFile, (entries) => ({
             ...entries,
             "zeros.bin": [new Uint8Array(3000000), { level: 1 }]
@@ -280,7 +280,7 @@ describe("a fuzzed manifest", () => {
     };
 
     test("is refused without a change, or gives a valid state", async () => {
-        const app = await startOtherPhone({ pictureCount: 1 });
+        const app = await startAppOnOtherDevice({ pictureCount: 1 });
         const consoleError = jest.spyOn(console, "error");
 
         await fc.assert(

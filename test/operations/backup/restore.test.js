@@ -22,7 +22,7 @@ import {
     createTestLibrary,
     readLibrary,
     restoreBackupFile,
-    startOtherPhone,
+    startAppOnOtherDevice,
     transformEntries,
     transformManifestText
 } from "../../support/backups";
@@ -42,7 +42,7 @@ beforeAll(async () => {
 });
 
 const restoreOnOtherPhone = async (file = backupFile, options = {}) => {
-    const app = await startOtherPhone(options);
+    const app = await startAppOnOtherDevice(options);
     await restoreBackupFile(app, file);
     return app;
 };
@@ -77,7 +77,7 @@ describe("a restore", () => {
     });
 
     test("works when the stored data is unreadable", async () => {
-        const { services } = await startOtherPhone({ pictureCount: 2 });
+        const { services } = await startAppOnOtherDevice({ pictureCount: 2 });
         await services.storage.set({ albums: "{" });
         const app = await createTestStore({ services });
         expect(app.store.getState().session.hydration).toBe("failed");
@@ -122,7 +122,7 @@ describe("a restore", () => {
     });
 
     test("releases the grants of the albums that it replaced", async () => {
-        const emptyBackupFile = await createBackupFile(await startOtherPhone());
+        const emptyBackupFile = await createBackupFile(await startAppOnOtherDevice());
         const app = await createTestLibrary();
 
         await restoreBackupFile(app, emptyBackupFile);

@@ -7,7 +7,11 @@ import { storedStateSchema } from "@/state/schema";
 import { selectAllPictures } from "@/state/selectors/pictures";
 
 import storedValues from "../../fixtures/schemaVersion1/storage.json";
-import { TEST_CROP, restoreBackupFile, startOtherPhone } from "../../support/backups";
+import {
+    TEST_CROP,
+    restoreBackupFile,
+    startAppOnOtherDevice
+} from "../../support/backups";
 import { createFakeServices } from "../../support/fakeServices";
 import { startBackgroundStore } from "../../support/testStore";
 
@@ -23,7 +27,7 @@ const openStoredState = async () => {
 };
 
 const openBackup = async () => {
-    const app = await startOtherPhone();
+    const app = await startAppOnOtherDevice();
     const bytes = readFileSync(
         require.resolve("../../fixtures/schemaVersion1/backup.zip")
     );
