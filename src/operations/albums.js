@@ -6,7 +6,7 @@ import { selectAlbumPictures } from "@/state/selectors/pictures";
 import { logError } from "@/utils/errors";
 import { MAX_ALBUM_COUNT } from "@/utils/limits";
 import { parseName } from "@/utils/names";
-import { PICTURES_DIRECTORY, getParentDirectory } from "@/utils/paths";
+import { PICTURES_DIRECTORY, getPictureDirectories } from "@/utils/paths";
 
 import { cancelImport } from "./import/runImport";
 import { commitLibraryChange, runLibraryTransaction } from "./libraryTransaction";
@@ -68,9 +68,11 @@ export const updateAlbum =
                 skippedCount: 0
             })
         };
-        if (directory !== undefined && directory?.uri !== album.folderUri) {
-            dispatch(cancelImport(albumId));
-        }
+        const leavesDirectory =
+            album.folderUri !== null &&
+            directory !== undefined &&
+            directory?.uri !== album.folderUri;
+        if (leavesDirectory) dispatch(cancelImport(albumId));
         await dispatch(applyEdit(commit(changeAlbum({ albumId, changes }))));
         await dispatch(releaseUnusedDirectory(album.folderUri));
     };
@@ -84,10 +86,8 @@ export const deleteAlbum = (albumId) => async (dispatch, getState) => {
         const pictureIds = new Set(pictures.map(({ id }) => id));
         await dispatch(commitLibraryChange(() => removeAlbum({ albumId, pictureIds })));
         obsoletePaths.push(
-            ...new Set([
-                `${PICTURES_DIRECTORY}/${albumId}`,
-                ...pictures.map(({ localPath }) => getParentDirectory(localPath))
-            ])
+            `${PICTURES_DIRECTORY}/${albumId}`,
+            ...getPictureDirectories(pictures)
         );
     });
     await dispatch(applyEdit(removal));

@@ -1,7 +1,12 @@
 import { commit } from "@/state/persistenceThunks";
 import { selectAllPictures } from "@/state/selectors/pictures";
 import { logError } from "@/utils/errors";
-import { JOURNAL_DIRECTORY, PICTURES_DIRECTORY, getParentDirectory } from "@/utils/paths";
+import { listPaths } from "@/utils/files";
+import {
+    JOURNAL_DIRECTORY,
+    PICTURES_DIRECTORY,
+    getPictureDirectories
+} from "@/utils/paths";
 
 /**
  * Deletes picture files that the state does not name. Listing the library is slow, so it
@@ -10,17 +15,17 @@ import { JOURNAL_DIRECTORY, PICTURES_DIRECTORY, getParentDirectory } from "@/uti
 export const removeOrphanedFiles =
     () =>
     async (dispatch, getState, { services: { files } }) => {
+        // Without a readable state, every file would look orphaned.
+        if (getState().session.hydration !== "ready") return;
         if ((await files.list(JOURNAL_DIRECTORY)).length === 0) return;
-        const usedPaths = new Set(
-            selectAllPictures(getState()).map(({ localPath }) => localPath)
-        );
-        const usedDirectories = new Set([...usedPaths].map(getParentDirectory));
-        const listPaths = async (directory) =>
-            (await files.list(directory)).map(({ name }) => `${directory}/${name}`);
+        const pictures = selectAllPictures(getState());
+        const usedPaths = new Set(pictures.map(({ localPath }) => localPath));
+        const usedDirectories = new Set(getPictureDirectories(pictures));
+        const isUnused = (path) => !usedPaths.has(path);
 
-        for (const directory of await listPaths(PICTURES_DIRECTORY)) {
+        for (const directory of await listPaths(files, PICTURES_DIRECTORY)) {
             const unusedPaths = usedDirectories.has(directory)
-                ? (await listPaths(directory)).filter((path) => !usedPaths.has(path))
+                ? (await listPaths(files, directory)).filter(isUnused)
                 : [directory];
             for (const path of unusedPaths) await files.remove(path);
         }
@@ -44,16 +49,15 @@ export const runLibraryTransaction =
                 }
             };
 
+            // Background imports can be killed many times between two launches.
+            await dispatch(removeOrphanedFiles()).catch(logError);
             await files.writeText(journalPath, "");
             try {
                 const result = await work(obsoletePaths);
                 await removeObsoleteFiles().catch(logError);
                 return result;
             } catch (error) {
-                // Without a readable state, every file would look orphaned.
-                if (getState().session.hydration === "ready") {
-                    await dispatch(removeOrphanedFiles()).catch(logError);
-                }
+                await dispatch(removeOrphanedFiles()).catch(logError);
                 throw error;
             }
         });

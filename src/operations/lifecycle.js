@@ -2,6 +2,7 @@ import { millisecondsInHour } from "date-fns/constants";
 
 import { hydrateStore } from "@/state/persistenceThunks";
 import { changeSession } from "@/state/reducers/sessionReducer";
+import { selectLeadScreen } from "@/state/selectors/rotation";
 import { selectForecast, selectHoldReason } from "@/state/selectors/schedule";
 import { logError } from "@/utils/errors";
 import { TEMPORARY_DIRECTORY } from "@/utils/paths";
@@ -16,8 +17,8 @@ import { readDevice } from "./wallpaper/readDevice";
 const OVERDUE_THRESHOLD_MS = 3 * millisecondsInHour;
 
 const selectIsFarOverdue = (state, screen, now) => {
-    const { lastChangedAt, errorCode } = state.rotation[screen];
-    if (!lastChangedAt || errorCode || selectHoldReason(state, screen)) return false;
+    const { errorCode } = state.rotation[selectLeadScreen(state, screen)];
+    if (errorCode || selectHoldReason(state, screen)) return false;
     const { timerDueTime } = selectForecast(state, screen, now);
     return timerDueTime !== null && now - timerDueTime > OVERDUE_THRESHOLD_MS;
 };

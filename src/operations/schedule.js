@@ -21,10 +21,7 @@ const showChosenSource =
         return dispatch(
             wins && !isShown
                 ? advanceScreen({ screen, isManual: false })
-                : applyDueChange({
-                      screen,
-                      isHeld: !wins && !getState().screens[screen].mirrorHome
-                  })
+                : applyDueChange({ screen, isHeld: !wins })
         );
     };
 

@@ -6,10 +6,10 @@ import { MAX_HISTORY_LENGTH } from "@/utils/limits";
  */
 export const getHistoryAfterChange = (rotation, pictureId, direction) => {
     const { history, forwardHistory, currentPictureId } = rotation;
-    const leftIds = [null, pictureId].includes(currentPictureId)
+    const replacedIds = [null, pictureId].includes(currentPictureId)
         ? []
         : [currentPictureId];
-    const append = (ids) => [...ids, ...leftIds].slice(-MAX_HISTORY_LENGTH);
+    const append = (ids) => [...ids, ...replacedIds].slice(-MAX_HISTORY_LENGTH);
     const dropFromPicture = (ids) => ids.slice(0, ids.lastIndexOf(pictureId));
 
     if (direction === "back") {
@@ -24,9 +24,18 @@ export const getHistoryAfterChange = (rotation, pictureId, direction) => {
     };
 };
 
-/** Returns the ids that Previous or Next can return to, nearest first. */
-export const getReturnCandidates = (pictureIds, currentPictureId) =>
+const getReturnableIds = (pictureIds, currentPictureId) =>
     pictureIds.filter((id) => id !== currentPictureId).reverse();
+
+/** Returns the ids that Previous can return to, nearest first. */
+export const getPreviousPictureIds = ({ history, currentPictureId }) =>
+    getReturnableIds(history, currentPictureId);
+
+/** Returns the ids that Next can return to, nearest first; none under another `source`. */
+export const getForwardPictureIds = (rotation, source) =>
+    rotation.sourceId === (source?.id ?? null)
+        ? getReturnableIds(rotation.forwardHistory, rotation.currentPictureId)
+        : [];
 
 export const getRecentPictureIds = ({ history, currentPictureId }) =>
     currentPictureId ? [...history, currentPictureId] : history;

@@ -10,7 +10,7 @@ import {
     selectStoredState,
     serializeChanges
 } from "./records";
-import { changeSession, showMessage } from "./reducers/sessionReducer";
+import { changeSession, finishRestore, showMessage } from "./reducers/sessionReducer";
 
 class SaveError extends UserFacingError {
     constructor(cause) {
@@ -96,7 +96,7 @@ export const createPersistence = (storage, getStore) => {
                 await write(storedState);
                 hydration = Promise.resolve(true);
                 dispatch(replaceStoredState(storedState));
-                dispatch(changeSession({ hydration: "ready", importResults: {} }));
+                dispatch(finishRestore());
             }),
 
         /** Deletes chunks that a killed process left behind. Requires hydration. */

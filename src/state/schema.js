@@ -14,7 +14,8 @@ const timestamp = z.iso.datetime();
 const count = z.int().nonnegative();
 const unitValue = z.number().min(0).max(1);
 const offset = z.number().min(-1).max(1);
-const text = z.string().max(2000);
+// Android sets no limit on a document's URI or path.
+const text = z.string();
 const name = z.string().refine((value) => getNameError(value) === null, "Invalid name");
 const screen = z.enum(["home", "lock"]);
 const fit = z.enum(["fill", "blurFit"]);

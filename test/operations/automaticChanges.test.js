@@ -88,6 +88,20 @@ describe("timer", () => {
             expect(store.getState().session.wereChangesOverdue).toBe(expected);
         }
     );
+
+    test.each([false, true])(
+        "a change that failed is not reported as overdue, mirrorHome: %s",
+        async (mirrorHome) => {
+            const app = await createTimerApp();
+            await configureScreen(app, { mirrorHome }, "lock");
+            app.services.wallpaper.rejectNextCall(new Error("setStream returned 0"));
+            await runJobAfter(app, 300);
+
+            await app.store.dispatch(resumeApp());
+
+            expect(app.store.getState().session.wereChangesOverdue).toBe(false);
+        }
+    );
 });
 
 describe("rules and modes", () => {

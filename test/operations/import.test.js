@@ -1,3 +1,4 @@
+import { updateAlbum } from "@/operations/albums";
 import { importPhotos } from "@/operations/import/importPhotos";
 import { cancelImport } from "@/operations/import/runImport";
 import { chooseSource } from "@/operations/schedule";
@@ -130,6 +131,21 @@ test("Cancel keeps the pictures added so far", async () => {
 
     expect(result).toMatchObject({ addedCount: 2, stopReason: "cancelled" });
     expectNoStrayFile(app);
+});
+
+test.each([
+    ["its name", { name: "Renamed" }],
+    ["its order", { order: "sequential" }],
+    ["its unchanged source", { directory: null }]
+])("saving the album with %s lets the import finish", async (description, changes) => {
+    const app = await createApp();
+    app.onProgress(2, () =>
+        app.store.dispatch(updateAlbum({ albumId: app.albumId, ...changes }))
+    );
+
+    const result = await app.addPhotos(createPhotos(5));
+
+    expect(result).toMatchObject({ addedCount: 5, stopReason: null });
 });
 
 test("the import stops at the storage reserve", async () => {

@@ -1,5 +1,6 @@
 import { range } from "es-toolkit";
 
+import { importPhotos } from "@/operations/import/importPhotos";
 import { activateManualMode, saveMode } from "@/operations/modes";
 import { setPictureStarred } from "@/operations/pictures";
 import { chooseSource } from "@/operations/schedule";
@@ -10,7 +11,9 @@ import {
     showPreviousPicture
 } from "@/operations/wallpaper/manualChanges";
 import { selectPicture } from "@/state/selectors/pictures";
+import { selectScreenStatus } from "@/state/selectors/status";
 
+import { createPhotos } from "../support/photos";
 import {
     configureScreen,
     countWallpaperCalls,
@@ -81,6 +84,37 @@ describe("Next and Previous", () => {
 
         expect(indexes).toEqual([1, 2, 1, 0, 1, 2, 3]);
     });
+
+    test.each([
+        ["no source", () => ({})],
+        ["a single picture", (app) => ({ pictureId: app.pictureIds[0] })]
+    ])("Next undoes Previous on a screen with %s", async (description, getSource) => {
+        const app = await createApp();
+        await app.store.dispatch(chooseSource({ screens: ["home"], ...getSource(app) }));
+        await app.setNow(5);
+        await app.showPrevious();
+        const now = app.services.clock.now();
+        const { hasNext } = selectScreenStatus(app.store.getState(), "home", now);
+
+        await app.showNext();
+
+        expect([hasNext, app.getCurrentIndex()]).toEqual([true, 5]);
+    });
+
+    test.each([0, 5, 6])(
+        "a picture added at index %i of a sequential cycle shows before it wraps",
+        async (currentIndex) => {
+            const app = await createApp();
+            const { albumId, store, services } = app;
+            await Promise.all(range(currentIndex).map(app.showNext));
+            const photos = services.pickers.cachePhotos(createPhotos(1));
+            await store.dispatch(importPhotos({ albumId, photos }));
+
+            await Promise.all(range(7 - currentIndex).map(app.showNext));
+
+            expect(getCurrentPicture(app).id).toBe(getPictureIds(app, albumId)[7]);
+        }
+    );
 
     test("Previous does nothing with an empty history", async () => {
         const app = await createApp();
@@ -238,19 +272,23 @@ describe("mirror", () => {
         expect(["home", "lock"].map(app.getCurrentIndex)).toEqual([1, 1]);
     });
 
-    test("the next job retries a failed Lock without advancing", async () => {
-        const app = await createMirroredApp();
-        const { setWallpaper } = app.services.wallpaper;
-        jest.spyOn(app.services.wallpaper, "setWallpaper")
-            .mockImplementationOnce(setWallpaper)
-            .mockRejectedValueOnce(new Error("setStream returned 0"));
-        await app.showNext();
-        expect(app.getCurrentIndex("lock")).toBe(0);
+    test.each([false, true])(
+        "the next job retries a failed Lock without advancing, paused: %s",
+        async (paused) => {
+            const app = await createMirroredApp();
+            await configureScreen(app, { paused });
+            const { setWallpaper } = app.services.wallpaper;
+            jest.spyOn(app.services.wallpaper, "setWallpaper")
+                .mockImplementationOnce(setWallpaper)
+                .mockRejectedValueOnce(new Error("setStream returned 0"));
+            await app.showNext();
+            expect(app.getCurrentIndex("lock")).toBe(0);
 
-        await app.services.wallpaper.fireTrigger("periodic");
+            await app.services.wallpaper.fireTrigger("periodic");
 
-        expect(["home", "lock"].map(app.getCurrentIndex)).toEqual([1, 1]);
-    });
+            expect(["home", "lock"].map(app.getCurrentIndex)).toEqual([1, 1]);
+        }
+    );
 
     test("Set now on Lock lasts until Home changes", async () => {
         const app = await createMirroredApp();

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { delay, range } from "es-toolkit";
 
 import { deleteAlbum, updateAlbum } from "@/operations/albums";
 import { rescanAlbum } from "@/operations/import/rescan";
@@ -12,7 +12,7 @@ import { createFakeServices } from "../support/fakeServices";
 import { createKillableServices } from "../support/faults";
 import { createPhoto, createPhotos, createTruncatedPhoto } from "../support/photos";
 import { followTestDirectory, getPictureIds } from "../support/scenarios";
-import { createTestStore } from "../support/testStore";
+import { createTestStore, startBackgroundStore } from "../support/testStore";
 
 const createApp = async (files, options) => {
     const app = await createTestStore();
@@ -41,6 +41,10 @@ const createApp = async (files, options) => {
 };
 
 const createNamedPhotos = (...names) => names.map((name) => createPhoto({ name }));
+
+const waitUntil = async (isDone) => {
+    while (!isDone()) await delay(0);
+};
 
 describe("scanning", () => {
     test("includes subdirectories and ignores names that start with a dot", async () => {
@@ -200,6 +204,55 @@ describe("interruptions", () => {
         await app.runJob();
 
         expect([firstJobCount, app.getSourceKeys().length]).toEqual([1, 4]);
+    });
+
+    test("a background scan stops listing directories near its deadline", async () => {
+        const photos = createNamedPhotos(...range(30).map((index) => `${index}/a.jpg`));
+        const app = await createApp(photos, { isScanned: false });
+        const { clock, directories } = app.services;
+        const { list } = directories;
+        directories.list = (...args) => {
+            clock.advance(1000);
+            return list(...args);
+        };
+        const deadline = clock.now() + 20000;
+
+        await app.runJob({ deadline });
+
+        expect(clock.now()).toBeLessThan(deadline);
+    });
+
+    test("an import cancelled during another album's scan stays paused", async () => {
+        const app = await createApp(createPhotos(4), { isScanned: false });
+        const { store, services } = app;
+        const laterId = await followTestDirectory(app, [], { isScanned: false });
+        services.directories.pauseCalls("list");
+        const job = app.runJob();
+        await waitUntil(() => services.directories.getCalls("list").length > 0);
+        const laterScan = store.dispatch(rescanAlbum(laterId));
+        await waitUntil(() => services.directories.getCalls("list").length > 1);
+
+        store.dispatch(cancelImport(laterId));
+        services.directories.resumeCalls();
+        await Promise.all([job, laterScan]);
+
+        expect(getPictureIds(app, laterId)).toEqual([]);
+    });
+
+    test("killed background imports leave the files of at most one batch", async () => {
+        const { services } = await createApp(createPhotos(5), { isScanned: false });
+
+        for (let killCount = 0; killCount < 3; killCount += 1) {
+            const killable = createKillableServices(
+                services,
+                (callName) => callName === "storage.set"
+            );
+            startBackgroundStore(killable.services);
+            services.wallpaper.fireTrigger("periodic");
+            await killable.killed;
+        }
+
+        expect(services.files.getPaths("pictures")).toHaveLength(5);
     });
 
     test("deleting the album during its import leaves no file", async () => {

@@ -3,15 +3,18 @@ import { mapValues } from "es-toolkit";
 import { selectAlbums } from "@/state/selectors/albums";
 import { selectAllPictures } from "@/state/selectors/pictures";
 import { logError } from "@/utils/errors";
-import { PICTURES_DIRECTORY, getParentDirectory } from "@/utils/paths";
+import { listPaths } from "@/utils/files";
+import {
+    PICTURES_DIRECTORY,
+    getParentDirectory,
+    getPictureDirectories
+} from "@/utils/paths";
 
 import { releaseUnusedDirectory } from "../albums";
-import { cancelImport } from "../import/runImport";
 import { runLibraryTransaction } from "../libraryTransaction";
 import { runChangeJob } from "../wallpaper/changeJob";
 import { rethrowAs } from "./BackupError";
 import { getArchivePath } from "./archiveEntries";
-import { getPictureDirectories } from "./snapshot";
 import { discardStagedRestore } from "./stageRestore";
 
 /** Drops what held only on the old phone: paths, directory grants and rendered files. */
@@ -49,7 +52,7 @@ const replaceLibrary =
         getState,
         { services: { files, random }, persistence, wallpaperMutex }
     ) => {
-        const oldEntries = await files.list(PICTURES_DIRECTORY);
+        const oldDirectories = await listPaths(files, PICTURES_DIRECTORY);
         const newDirectories = new Map();
         for (const directory of getPictureDirectories(selectAllPictures(state))) {
             const newDirectory = `${PICTURES_DIRECTORY}/${random.createId()}`;
@@ -58,19 +61,7 @@ const replaceLibrary =
         }
         const newState = adaptState(state, newDirectories);
         await wallpaperMutex.runExclusive(() => persistence.replace(newState));
-        obsoletePaths.push(
-            ...oldEntries.map(({ name }) => `${PICTURES_DIRECTORY}/${name}`)
-        );
-    };
-
-const stopImports =
-    () =>
-    async (dispatch, getState, { getImportMutex }) => {
-        const albumIds = Object.keys(getState().session.imports);
-        for (const albumId of albumIds) dispatch(cancelImport(albumId));
-        await Promise.all(
-            albumIds.map((albumId) => getImportMutex(albumId).waitForUnlock())
-        );
+        obsoletePaths.push(...oldDirectories);
     };
 
 /**
@@ -79,7 +70,6 @@ const stopImports =
  */
 export const applyRestore = (stagedBackup) => async (dispatch, getState) => {
     const oldAlbums = selectAlbums(getState());
-    await dispatch(stopImports());
     await dispatch(
         runLibraryTransaction((obsoletePaths) =>
             dispatch(replaceLibrary(stagedBackup, obsoletePaths))

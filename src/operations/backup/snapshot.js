@@ -3,23 +3,16 @@ import { groupBy } from "es-toolkit";
 import { selectStoredState } from "@/state/records";
 import rootReducer from "@/state/reducers";
 import { selectAllPictures } from "@/state/selectors/pictures";
-import { getParentDirectory } from "@/utils/paths";
 
 import { createDiscardAction } from "../pictures";
 
-/** Returns the distinct directories that hold the files of `pictures`. */
-export const getPictureDirectories = (pictures) => [
-    ...new Set(pictures.map(({ localPath }) => getParentDirectory(localPath)))
-];
-
+// A power loss can leave a file empty, which a restore treats like an absent one.
 const findMissingPictures = async (files, pictures) => {
-    const existingPaths = new Set();
-    for (const directory of getPictureDirectories(pictures)) {
-        for (const { name } of await files.list(directory)) {
-            existingPaths.add(`${directory}/${name}`);
-        }
+    const missingPictures = [];
+    for (const picture of pictures) {
+        if ((await files.getSize(picture.localPath)) === 0) missingPictures.push(picture);
     }
-    return pictures.filter(({ localPath }) => !existingPaths.has(localPath));
+    return missingPictures;
 };
 
 // Without `removedFiles`, a followed directory supplies the picture again.

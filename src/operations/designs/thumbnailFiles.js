@@ -1,10 +1,10 @@
 import { DESIGN_CATALOG } from "@/designs/catalog";
+import { listPaths, writeFileAtomically } from "@/utils/files";
+import { THUMBNAILS_DIRECTORY } from "@/utils/paths";
 
 import { getDesignKey } from "./designKey";
 import { encodeDesign } from "./encodeDesign";
 
-const THUMBNAILS_DIRECTORY = "thumbnails";
-const PARTIAL_PATH = `${THUMBNAILS_DIRECTORY}/partial`;
 // Wider is sharper, but at 270 px the median render exceeds the benchmark's 15 ms.
 const MAX_THUMBNAIL_WIDTH = 216;
 const MIN_COLUMN_COUNT = 3;
@@ -33,19 +33,15 @@ export const createThumbnailFiles = ({ files, application }, screenSize) => {
     const removeStaleFiles = async () => {
         const validPaths = new Set(DESIGN_CATALOG.map(getPath));
         const keptPaths = [];
-        for (const { name } of await files.list(THUMBNAILS_DIRECTORY)) {
-            const path = `${THUMBNAILS_DIRECTORY}/${name}`;
+        for (const path of await listPaths(files, THUMBNAILS_DIRECTORY)) {
             if (validPaths.has(path)) keptPaths.push(path);
             else await files.remove(path);
         }
         return keptPaths;
     };
 
-    // A file gets its name only when complete, so a kill cannot leave a broken entry.
-    const writeFile = async (design) => {
-        await files.writeBytes(PARTIAL_PATH, encodeDesign(design, size, "jpeg"));
-        await files.move(PARTIAL_PATH, getPath(design));
-    };
+    const writeFile = async (design) =>
+        writeFileAtomically(files, getPath(design), encodeDesign(design, size, "jpeg"));
 
     return { getPath, removeStaleFiles, writeFile };
 };

@@ -2,7 +2,11 @@ import { sortBy } from "es-toolkit";
 
 import { commit } from "@/state/persistenceThunks";
 import { changeAlbum } from "@/state/reducers/albumsReducer";
-import { selectAlbum, selectAlbums } from "@/state/selectors/albums";
+import {
+    selectAlbum,
+    selectAlbums,
+    selectImportProgress
+} from "@/state/selectors/albums";
 import { selectAlbumPictures, selectIgnoredFiles } from "@/state/selectors/pictures";
 import { logError } from "@/utils/errors";
 
@@ -33,23 +37,24 @@ const selectNewFiles = (state, { albumId, sourceFiles, retriesFailedFiles }) => 
 
 const scanAndImport =
     ({ albumId, isManual, deadline }) =>
-    async (dispatch, getState, { services: { directories } }) => {
+    async (dispatch, getState, { services: { clock, directories } }) => {
         const getFolderUri = () => selectAlbum(getState(), albumId)?.folderUri;
         const folderUri = getFolderUri();
         if (!folderUri) return null;
-        // The album can be deleted or given another directory during the scan.
+        // During the scan, the album can be deleted, restored or given another directory.
         const commitChanges = async (changes) => {
-            if (getFolderUri() !== folderUri) return;
+            const { isSuperseded } = selectImportProgress(getState(), albumId);
+            if (isSuperseded || getFolderUri() !== folderUri) return;
             await dispatch(commit(changeAlbum({ albumId, changes })));
         };
 
-        const scan = await scanDirectory(directories, folderUri).catch((error) => {
+        const scan = await scanDirectory(directories, folderUri, () =>
+            isNearDeadline(clock, deadline)
+        ).catch(async (error) => {
             if (error.code !== "ERR_ACCESS_LOST") throw error;
-        });
-        if (!scan) {
             await commitChanges({ accessLost: true });
-            return null;
-        }
+        });
+        if (!scan) return null;
         await commitChanges({ accessLost: false, scanPaused: false });
 
         const { sourceFiles, unsupportedCount } = scan;
@@ -90,9 +95,11 @@ export const rescanAlbum = (albumId) => runScan({ albumId, isManual: true });
 export const rescanFollowedAlbums =
     (deadline) =>
     async (dispatch, getState, { services: { clock }, getImportMutex, libraryMutex }) => {
-        for (const { id: albumId, folderUri, scanPaused } of selectAlbums(getState())) {
+        for (const { id: albumId } of selectAlbums(getState())) {
             if (deadline !== undefined && libraryMutex.isLocked()) return;
             if (isNearDeadline(clock, deadline)) return;
+            // Read now, because an earlier album's scan can take minutes.
+            const { folderUri, scanPaused } = selectAlbum(getState(), albumId) ?? {};
             if (!folderUri || scanPaused || getImportMutex(albumId).isLocked()) continue;
             await dispatch(runScan({ albumId, isManual: false, deadline })).catch(
                 logError

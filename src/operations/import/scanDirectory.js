@@ -10,19 +10,28 @@ const LARGE_TOTAL_BYTES = 500 * 1000 * 1000;
 
 /**
  * Resolves to { sourceFiles, unsupportedCount } for a directory and its subdirectories,
- * without names that start with a dot. Rejects with code "ERR_ACCESS_LOST".
+ * without names that start with a dot, or to null when `shouldStop()` ends the scan.
+ * Rejects with code "ERR_ACCESS_LOST".
  */
-export const scanDirectory = async (directories, folderUri) => {
+export const scanDirectory = async (directories, folderUri, shouldStop) => {
     const files = [];
-    const collectFiles = async (directoryId, pathPrefix) => {
+    const pendingDirectories = [{ directoryId: null, pathPrefix: "" }];
+    while (pendingDirectories.length > 0) {
+        if (shouldStop?.()) return null;
+        const { directoryId, pathPrefix } = pendingDirectories.pop();
         for (const entry of await directories.list(folderUri, directoryId)) {
             if (entry.name.startsWith(".")) continue;
             const sourceKey = pathPrefix + entry.name;
-            if (entry.isDirectory) await collectFiles(entry.id, `${sourceKey}/`);
-            else files.push({ ...entry, sourceKey });
+            if (entry.isDirectory) {
+                pendingDirectories.push({
+                    directoryId: entry.id,
+                    pathPrefix: `${sourceKey}/`
+                });
+            } else {
+                files.push({ ...entry, sourceKey });
+            }
         }
-    };
-    await collectFiles(null, "");
+    }
     const [sourceFiles, unsupportedFiles] = partition(files, hasSupportedExtension);
     return { sourceFiles, unsupportedCount: unsupportedFiles.length };
 };

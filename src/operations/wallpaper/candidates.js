@@ -1,4 +1,8 @@
-import { getRecentPictureIds, getReturnCandidates } from "@/rotation/history";
+import {
+    getForwardPictureIds,
+    getPreviousPictureIds,
+    getRecentPictureIds
+} from "@/rotation/history";
 import { advanceQueue } from "@/rotation/queue";
 import { storeQueue } from "@/state/actions";
 import { selectAlbum } from "@/state/selectors/albums";
@@ -37,23 +41,22 @@ function* getAlbumCandidates(state, { screen, albumId, isManual, random }) {
     }
 }
 
-const getHistoryCandidates = (pictureIds, currentPictureId, direction) =>
-    getReturnCandidates(pictureIds, currentPictureId).map((pictureId) => ({
-        pictureId,
-        direction
-    }));
+const toCandidates = (pictureIds, direction) =>
+    pictureIds.map((pictureId) => ({ pictureId, direction }));
 
+/** `source` is null when nothing resolves, which leaves only the forward history. */
 export function* getNextCandidates(state, { screen, source, isManual, random }) {
-    const { sourceId, forwardHistory, currentPictureId } = state.rotation[screen];
-    if (isManual && source.id === sourceId) {
-        yield* getHistoryCandidates(forwardHistory, currentPictureId, "forward");
+    if (isManual) {
+        yield* toCandidates(
+            getForwardPictureIds(state.rotation[screen], source),
+            "forward"
+        );
     }
+    if (!source) return;
     const { albumId, pictureId } = source;
     if (pictureId) yield { pictureId };
     else yield* getAlbumCandidates(state, { screen, albumId, isManual, random });
 }
 
-export const getPreviousCandidates = (state, screen) => {
-    const { history, currentPictureId } = state.rotation[screen];
-    return getHistoryCandidates(history, currentPictureId, "back");
-};
+export const getPreviousCandidates = (state, screen) =>
+    toCandidates(getPreviousPictureIds(state.rotation[screen]), "back");

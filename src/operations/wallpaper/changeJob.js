@@ -1,7 +1,5 @@
 import { commit } from "@/state/persistenceThunks";
 import { changeRotation } from "@/state/reducers/rotationReducer";
-import { changeSession } from "@/state/reducers/sessionReducer";
-import { selectLeadScreen } from "@/state/selectors/rotation";
 import { selectHoldReason } from "@/state/selectors/schedule";
 import { logError } from "@/utils/errors";
 import { SCREENS } from "@/utils/screens";
@@ -24,9 +22,7 @@ const changeScreens =
     async (dispatch, getState) => {
         const errors = {};
         for (const screen of SCREENS) {
-            // A mirrored Lock follows a manual change of Home even during a hold.
-            const isLeadManual = selectLeadScreen(getState(), screen) in manualChanges;
-            const isHeld = !isLeadManual && selectHoldReason(getState(), screen) !== null;
+            const isHeld = selectHoldReason(getState(), screen) !== null;
             const isLockEvent = trigger === "lock";
             try {
                 await dispatch(
@@ -50,13 +46,12 @@ const changeScreens =
  */
 export const runChangeJob =
     ({ trigger, deadline, manualChanges = {} } = {}) =>
-    (dispatch, getState, { services: { clock }, wallpaperMutex }) =>
+    (dispatch, getState, { wallpaperMutex }) =>
         wallpaperMutex.runExclusive(async () => {
             await dispatch(readDevice());
             const errors = await dispatch(
                 changeScreens({ trigger, deadline, manualChanges })
             );
-            dispatch(changeSession({ lastJobTime: clock.now() }));
             await dispatch(syncSystem());
             await dispatch(renderAhead(deadline)).catch(logError);
             return errors;

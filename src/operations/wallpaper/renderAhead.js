@@ -12,17 +12,21 @@ import { isNearDeadline } from "../deadline";
 import { selectQueueContext } from "./candidates";
 import { ensureRenderedFile, pruneRenderedFiles } from "./renderCache";
 
-/** Resolves to the id that `source` gives next, storing the queue that decides it. */
+/** Resolves to the id that `source` gives next, storing a shuffle that decides it. */
 const peekPictureId =
     (screen, { albumId, pictureId }) =>
     async (dispatch, getState, { services: { random } }) => {
         if (pictureId) return pictureId;
+        const context = selectQueueContext(getState(), { screen, albumId, random });
         const pick = advanceQueue(selectQueue(getState(), screen, albumId), {
-            ...selectQueueContext(getState(), { screen, albumId, random }),
+            ...context,
             isManual: false
         });
-        const queue = { ...pick.queue, position: pick.queue.position - 1 };
-        await dispatch(commit(storeQueue({ screen, albumId, queue })));
+        // A sequential cycle that started early would postpone a picture added meanwhile.
+        if (context.album.order === "shuffle") {
+            const queue = { ...pick.queue, position: pick.queue.position - 1 };
+            await dispatch(commit(storeQueue({ screen, albumId, queue })));
+        }
         return pick.pictureId;
     };
 

@@ -1,12 +1,11 @@
 import { renderWallpaper } from "@/rendering/renderWallpaper";
 import { selectRenderOptions, selectRenderedPath } from "@/state/selectors/rendering";
+import { listPaths, writeFileAtomically } from "@/utils/files";
 import { RENDERED_DIRECTORY } from "@/utils/paths";
 
 import { WallpaperError } from "./WallpaperError";
 
 // The thunks here require `wallpaperMutex`.
-
-const PARTIAL_PATH = `${RENDERED_DIRECTORY}/partial`;
 
 const renderPicture = async (files, picture, options) => {
     try {
@@ -14,16 +13,6 @@ const renderPicture = async (files, picture, options) => {
         return renderWallpaper({ pictureBytes, ...options });
     } catch (cause) {
         throw new WallpaperError("unreadable", cause);
-    }
-};
-
-// A file gets its cache name only when complete, so a kill cannot leave a broken entry.
-const writeCacheFile = async (files, path, bytes) => {
-    try {
-        await files.writeBytes(PARTIAL_PATH, bytes);
-        await files.move(PARTIAL_PATH, path);
-    } catch (cause) {
-        throw new WallpaperError("writeFailed", cause);
     }
 };
 
@@ -35,7 +24,10 @@ export const ensureRenderedFile =
         const path = selectRenderedPath(state, picture, screen);
         if (await files.exists(path)) return path;
         const options = selectRenderOptions(state, picture, screen);
-        await writeCacheFile(files, path, await renderPicture(files, picture, options));
+        const bytes = await renderPicture(files, picture, options);
+        await writeFileAtomically(files, path, bytes).catch((cause) => {
+            throw new WallpaperError("writeFailed", cause);
+        });
         return path;
     };
 
@@ -49,8 +41,7 @@ export const pruneRenderedFiles =
             lock.renderedPath,
             ...retainedPaths
         ]);
-        for (const { name } of await files.list(RENDERED_DIRECTORY)) {
-            const path = `${RENDERED_DIRECTORY}/${name}`;
+        for (const path of await listPaths(files, RENDERED_DIRECTORY)) {
             if (!keptPaths.has(path)) await files.remove(path);
         }
     };

@@ -33,7 +33,6 @@ export const advanceScreen =
     ({ screen, isManual, deadline }) =>
     async (dispatch, getState, { services: { clock, random } }) => {
         const source = selectSource(getState(), screen, clock.now());
-        if (!source) return;
         const candidates = getNextCandidates(getState(), {
             screen,
             source,
@@ -69,9 +68,10 @@ export const applyDueChange =
 
         const config = getState().screens[screen];
         const rotation = getState().rotation[screen];
+        // A hold stops Home, and a mirrored Lock only catches up with Home.
         const isDue =
             source &&
-            !isHeld &&
+            (!isHeld || config.mirrorHome) &&
             isChangeDue({ source, config, rotation, now, isLockEvent });
         await dispatch(
             isDue

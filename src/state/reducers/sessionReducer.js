@@ -15,7 +15,6 @@ const sessionSlice = createSlice({
             isDoNotDisturb: false,
             isDarkTheme: false
         },
-        lastJobTime: null,
         isLockMonitorStopped: false,
         wereChangesOverdue: false,
         // True where a wallpaper was set but the write that records it failed.
@@ -44,7 +43,8 @@ const sessionSlice = createSlice({
                 phase,
                 processedCount: 0,
                 totalCount: 0,
-                isCancelled: false
+                isCancelled: false,
+                isSuperseded: false
             };
         },
         changeImport: (session, { payload: { albumId, changes } }) => {
@@ -53,8 +53,18 @@ const sessionSlice = createSlice({
             }
         },
         finishImport: (session, { payload: { albumId, result } }) => {
+            const { isSuperseded } = session.imports[albumId];
             delete session.imports[albumId];
-            if (result) session.importResults[albumId] = result;
+            if (result && !isSuperseded) session.importResults[albumId] = result;
+        },
+        // A running import chose its files for the library that was just replaced.
+        finishRestore: (session) => {
+            session.hydration = "ready";
+            session.importResults = {};
+            for (const progress of Object.values(session.imports)) {
+                progress.isCancelled = true;
+                progress.isSuperseded = true;
+            }
         },
         dismissImportResult: (session, { payload: albumId }) => {
             delete session.importResults[albumId];
@@ -72,6 +82,7 @@ export const {
     dismissImportResult,
     dismissMessage,
     finishImport,
+    finishRestore,
     setScreenUnrecorded,
     showMessage,
     startImport

@@ -1,4 +1,4 @@
-import { getReturnCandidates } from "@/rotation/history";
+import { getPreviousPictureIds } from "@/rotation/history";
 
 import { flattenChunks } from "../chunks";
 import { getQueueKey } from "../reducers/queuesReducer";
@@ -11,10 +11,8 @@ export const selectLeadScreen = (state, screen) =>
 export const selectCurrentPicture = (state, screen) =>
     selectPicture(state, state.rotation[screen].currentPictureId);
 
-export const selectHasPrevious = (state, screen) => {
-    const { history, currentPictureId } = state.rotation[selectLeadScreen(state, screen)];
-    return getReturnCandidates(history, currentPictureId).length > 0;
-};
+export const selectHasPrevious = (state, screen) =>
+    getPreviousPictureIds(state.rotation[selectLeadScreen(state, screen)]).length > 0;
 
 /** Returns { pictureIds, position, albumRevision }, or null before the first cycle. */
 export const selectQueue = (state, screen, albumId) => {

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { canTriggerChange } from "@/rotation/dueTimes";
+import { getForwardPictureIds } from "@/rotation/history";
 import { getModeAlbumId, isModeActive } from "@/rotation/modes";
 import { SCREENS } from "@/utils/screens";
 
@@ -52,7 +53,9 @@ export const selectScreenStatus = (state, screen, now) => {
         isSetByHand:
             Boolean(picture) && !isSourceShown && rotation.sourceId === source?.id,
         isOnlyPicture,
-        hasNext: !isOnlyPicture && canTriggerChange({ source, rotation }),
+        hasNext:
+            getForwardPictureIds(rotation, source).length > 0 ||
+            (!isOnlyPicture && canTriggerChange({ source, rotation })),
         changesOnLock: !isOnlyPicture && forecast.changesOnLock,
         nextChangeTime: changeTimes.length > 0 ? Math.min(...changeTimes) : null
     };

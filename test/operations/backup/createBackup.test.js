@@ -113,14 +113,17 @@ describe("shareBackup", () => {
     });
 });
 
-describe("a library with a missing picture file", () => {
+describe.each([
+    ["a missing", (files, path) => files.remove(path)],
+    ["an empty", (files, path) => files.writeBytes(path, new Uint8Array())]
+])("a library with %s picture file", (description, damageFile) => {
     const createDamagedLibrary = async () => {
         const app = await createTestLibrary();
         const state = app.store.getState();
         const { id, localPath } = selectAllPictures(state).find(
             ({ id }) => id === state.rotation.home.currentPictureId
         );
-        await app.services.files.remove(localPath);
+        await damageFile(app.services.files, localPath);
         return { ...app, missingPictureId: id };
     };
 

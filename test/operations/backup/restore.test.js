@@ -1,10 +1,11 @@
-import { mapKeys } from "es-toolkit";
+import { delay, mapKeys } from "es-toolkit";
 import fc from "fast-check";
 import { strToU8 } from "fflate";
 
 import { deleteAlbum, updateAlbum } from "@/operations/albums";
 import { importPhotos } from "@/operations/import/importPhotos";
 import { rescanAlbum } from "@/operations/import/rescan";
+import { resumeApp } from "@/operations/lifecycle";
 import { saveMode } from "@/operations/modes";
 import {
     removePictures,
@@ -26,8 +27,13 @@ import {
     transformEntries,
     transformManifestText
 } from "../../support/backups";
-import { createPhotos } from "../../support/photos";
-import { addTestRule, configureScreen, getPictureIds } from "../../support/scenarios";
+import { createPhoto, createPhotos } from "../../support/photos";
+import {
+    addTestRule,
+    configureScreen,
+    followTestDirectory,
+    getPictureIds
+} from "../../support/scenarios";
 import { decodeImage } from "../../support/skiaCodec";
 import { addTestAlbum, createTestStore } from "../../support/testStore";
 
@@ -150,6 +156,44 @@ describe("a restore", () => {
 
         expect(getPictureIds(app, app.albumId)).toHaveLength(3);
     });
+
+    describe("with a scan that starts meanwhile", () => {
+        // The scan finds two files that the old library lacks and the backup has.
+        const restoreDuringScan = async () => {
+            const app = await createTestLibrary();
+            const { store, services } = app;
+            const olderFile = await createBackupFile(app);
+            services.directories.addFiles("Camera", createPhotos(2));
+            await store.dispatch(resumeApp());
+            const file = await createBackupFile(app);
+            const savedLibrary = await readLibrary(app);
+            await restoreBackupFile(app, olderFile);
+
+            let scan;
+            const { move } = services.files;
+            jest.spyOn(services.files, "move").mockImplementationOnce(async (...args) => {
+                scan = store.dispatch(resumeApp());
+                await delay(0);
+                return move(...args);
+            });
+            await restoreBackupFile(app, file);
+            await scan;
+            return { store, savedLibrary, library: await readLibrary(app) };
+        };
+
+        test("gives the backup's albums and pictures", async () => {
+            const { savedLibrary, library } = await restoreDuringScan();
+
+            expect(library.albums).toEqual(savedLibrary.albums);
+            expect(library.pictures).toEqual(savedLibrary.pictures);
+        });
+
+        test("reports no cancelled import", async () => {
+            const { store } = await restoreDuringScan();
+
+            expect(store.getState().session.importResults).toEqual({});
+        });
+    });
 });
 
 describe("a repacked backup", () => {
@@ -192,6 +236,17 @@ describe("a repacked backup", () => {
 });
 
 describe("a round trip", () => {
+    test("keeps a picture from a deeply nested directory", async () => {
+        const app = await createTestStore();
+        const name = `${"directory/".repeat(300)}a.jpg`;
+        const albumId = await followTestDirectory(app, [createPhoto({ name })]);
+        const otherApp = await startAppOnOtherDevice();
+
+        await restoreBackupFile(otherApp, await createBackupFile(app));
+
+        expect(getPictureIds(otherApp, albumId)).toHaveLength(1);
+    });
+
     test.each([
         "👨‍👩‍👧 Family 🏖️",
         "رحلات الصيف",
