@@ -9,6 +9,7 @@ import Scrim from "./Scrim";
 import Text from "./Text";
 
 export const HEADER_HEIGHT = 64;
+const SCRIM_SCALE = 2.1;
 
 /** The top bar of a stack screen. With `overPicture` it floats, white on a scrim. */
 const Header = ({
@@ -22,10 +23,12 @@ const Header = ({
     const { top } = useSafeAreaInsets();
     const goBack = useGoBack();
     const color = overPicture ? "onPicture" : "text";
+    // Not a percentage: Yoga would resolve it against the height without the top padding.
+    const scrimStyle = { height: (top + HEADER_HEIGHT) * SCRIM_SCALE };
 
     return (
         <View style={[{ paddingTop: top }, overPicture && styles.floating]}>
-            {overPicture && <Scrim soft edge="top" style={styles.scrim} />}
+            {overPicture && <Scrim soft edge="top" style={scrimStyle} />}
             <View style={styles.bar}>
                 <IconButton
                     icon={navigationIcon}
@@ -53,7 +56,6 @@ const Header = ({
 
 const styles = StyleSheet.create({
     floating: { position: "absolute", top: 0, left: 0, right: 0, zIndex: 1 },
-    scrim: { height: "210%" },
     bar: {
         flexDirection: "row",
         alignItems: "center",
