@@ -3,10 +3,9 @@ import { useStore } from "react-redux";
 import { useOperation } from "@/hooks/useOperation";
 import { chooseSource } from "@/operations/schedule";
 import { showMessage } from "@/state/reducers/sessionReducer";
-import { selectScreenStatus } from "@/state/selectors/status";
 
 import { useTextContext } from "./useTextContext";
-import { describeOverride } from "./wording/statusText";
+import { describeOverriddenChoice } from "./wording/overrideText";
 
 /**
  * Returns `chooseScreenSource({ albumId | pictureId })`, which resolves to whether the
@@ -17,13 +16,11 @@ export const useChooseSource = (screen) => {
     const runOperation = useOperation();
     const context = useTextContext();
 
-    return async (choice) => {
-        const { ok } = await runOperation(chooseSource({ screens: [screen], ...choice }));
-        const status = selectScreenStatus(store.getState(), screen, context.now);
-        const chosenId = choice.albumId ?? choice.pictureId;
-        const isOverridden = ok && chosenId && status.source?.id !== chosenId;
-        const override = isOverridden && describeOverride(screen, status, context);
-        if (override) store.dispatch(showMessage(`Saved. ${override}`));
+    return async (source) => {
+        const choice = { screens: [screen], ...source };
+        const { ok } = await runOperation(chooseSource(choice));
+        const message = ok && describeOverriddenChoice(store.getState(), choice, context);
+        if (message) store.dispatch(showMessage(message));
         return ok;
     };
 };

@@ -3,8 +3,8 @@ import { useSelector, useStore } from "react-redux";
 import ListRow from "@/components/Common/ListRow";
 import RowGroup from "@/components/Common/RowGroup";
 import Sheet from "@/components/Common/Sheet";
+import { useTextContext } from "@/components/Schedule/useTextContext";
 import { useOperation } from "@/hooks/useOperation";
-import { useServices } from "@/hooks/useServices";
 import { chooseSource } from "@/operations/schedule";
 import { showMessage } from "@/state/reducers/sessionReducer";
 
@@ -13,20 +13,18 @@ import { describeAssignment, describeDefaultSource } from "./assignmentText";
 const UseOnSheet = ({ album, visible, onDismiss }) => {
     const store = useStore();
     const runOperation = useOperation();
-    const { clock } = useServices();
+    const context = useTextContext();
     const homeText = useSelector((state) => describeDefaultSource(state, "home"));
     const lockText = useSelector((state) => describeDefaultSource(state, "lock"));
 
     const assignAlbum = async (screens) => {
         onDismiss();
-        const { ok } = await runOperation(chooseSource({ screens, albumId: album.id }));
+        const choice = { screens, albumId: album.id };
+        const { ok } = await runOperation(chooseSource(choice));
         if (!ok) return;
-        const text = describeAssignment(store.getState(), {
-            album,
-            screens,
-            now: clock.now()
-        });
-        store.dispatch(showMessage(text));
+        store.dispatch(
+            showMessage(describeAssignment(store.getState(), choice, context))
+        );
     };
 
     const renderRow = (screens, rowProps) => (

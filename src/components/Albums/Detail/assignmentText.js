@@ -1,6 +1,5 @@
+import { describeOverriddenChoice } from "@/components/Schedule/wording/overrideText";
 import { selectAlbum } from "@/state/selectors/albums";
-import { selectLeadScreen } from "@/state/selectors/rotation";
-import { selectSource } from "@/state/selectors/schedule";
 import { formatList } from "@/utils/format";
 import { SCREEN_NAMES } from "@/utils/screens";
 
@@ -15,21 +14,18 @@ export const describeDefaultSource = (state, screen) => {
 const describeScreens = (screens) =>
     formatList(screens.map((screen) => SCREEN_NAMES[screen]));
 
-/** Returns the outcome of making `album` the default of `screens`, with whatever outranks it. */
-export const describeAssignment = (state, { album, screens, now }) => {
+/** Returns the outcome of `choice`, the saved argument of `chooseSource`. */
+export const describeAssignment = (state, choice, context) => {
+    const { screens, albumId } = choice;
     const failedScreens = screens.filter((screen) => state.rotation[screen].errorCode);
     if (failedScreens.length > 0) {
         return `Saved, but the ${describeScreens(failedScreens)} wallpaper couldn’t be changed. See Schedule.`;
     }
 
-    const overrides = screens.flatMap((screen) => {
-        const source = selectSource(state, selectLeadScreen(state, screen), now);
-        if (!source?.albumId || source.albumId === album.id) return [];
-        const cause = source.kind === "mode" ? `${source.mode.name} mode` : "A time rule";
-        const { name } = selectAlbum(state, source.albumId);
-        return [`${cause} shows ${name} on ${SCREEN_NAMES[screen]} for now.`];
-    });
-    return overrides.length > 0
-        ? `Saved. ${overrides.join(" ")}`
-        : `${album.name} is now on ${describeScreens(screens)}`;
+    // A right-to-left name at the start would reverse the order of the whole sentence.
+    const verb = screens.length > 1 ? "use" : "uses";
+    return (
+        describeOverriddenChoice(state, choice, context) ??
+        `${describeScreens(screens)} now ${verb} ${context.albumNames[albumId]}`
+    );
 };
