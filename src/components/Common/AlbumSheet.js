@@ -3,7 +3,7 @@ import Sheet from "./Sheet";
 
 /** Calls `onSelect(albumId)` with an existing album, or with one that it just created. */
 const AlbumSheet = ({ title = "Add to album", onSelect, ...props }) => (
-    <Sheet title={title} {...props}>
+    <Sheet scrollable={false} title={title} {...props}>
         <AlbumChoices onSelect={onSelect} />
     </Sheet>
 );

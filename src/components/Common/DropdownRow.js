@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { Keyboard, StatusBar, StyleSheet, View, useWindowDimensions } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,30 +10,47 @@ import Icon from "./Icon";
 import ListRow from "./ListRow";
 
 const MAX_LIST_HEIGHT = 424;
-// A short list opens at its start, because scrolling to the selection hides what is above.
-const MAX_SHORT_LIST_LENGTH = 8;
+
+/**
+ * Returns the margins that put the list next to the row and inside the system bars. The
+ * library adds the status bar's height, which an edge-to-edge position already includes.
+ */
+const getListMargins = ({ position, rowHeight }, insets) => {
+    const statusBarHeight = StatusBar.currentHeight ?? 0;
+    return position === "top"
+        ? {
+              marginTop: insets.top + SPACING.lg,
+              marginBottom: statusBarHeight + SPACING.xs
+          }
+        : {
+              marginTop: rowHeight - statusBarHeight,
+              marginBottom: insets.bottom + SPACING.lg
+          };
+};
 
 /**
  * A row that opens a list of `options`, each `{ value, label, subtitle, icon, leading }`.
- * The Dropdown's own trigger and items accept no role, so it lies unseen behind a ListRow
- * that opens it, and each item is a ListRow too. Other props go to the row.
+ * The Dropdown's own trigger and items accept no role, so the trigger has no height and a
+ * ListRow opens the list, whose items are ListRows too. Other props go to the row.
  */
 const DropdownRow = ({ label, options, value, onChange, placeholder, ...props }) => {
     const colors = useColors();
     const { height: windowHeight } = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const dropdownRef = useRef(null);
-    const [position, setPosition] = useState("bottom");
+    const rowRef = useRef(null);
+    const [placement, setPlacement] = useState({ position: "bottom", rowHeight: 0 });
     const selectedOption = options.find((option) => option.value === value);
-    const insetStyle =
-        position === "top"
-            ? { marginTop: insets.top + SPACING.lg }
-            : { marginBottom: insets.bottom + SPACING.lg };
 
-    const openList = (event) => {
-        const isInLowerPart = event?.nativeEvent.pageY > windowHeight * 0.55;
-        setPosition(isInLowerPart ? "top" : "bottom");
-        dropdownRef.current.open();
+    const openList = () => {
+        Keyboard.dismiss();
+        rowRef.current.measureInWindow((x, y, width, rowHeight) => {
+            setPlacement({
+                position: y > windowHeight / 2 ? "top" : "bottom",
+                rowHeight
+            });
+            dropdownRef.current.open();
+        });
     };
 
     const selectItem = ({ option }) => {
@@ -55,7 +72,7 @@ const DropdownRow = ({ label, options, value, onChange, placeholder, ...props })
     );
 
     return (
-        <View>
+        <View ref={rowRef} collapsable={false}>
             <Dropdown
                 ref={dropdownRef}
                 mode="auto"
@@ -65,8 +82,9 @@ const DropdownRow = ({ label, options, value, onChange, placeholder, ...props })
                 value={options.indexOf(selectedOption)}
                 placeholder=""
                 inverted={false}
-                autoScroll={options.length > MAX_SHORT_LIST_LENGTH}
-                dropdownPosition={position}
+                // It would jump back to the selection whenever scrolling mounts more rows.
+                autoScroll={false}
+                dropdownPosition={placement.position}
                 maxHeight={MAX_LIST_HEIGHT}
                 activeColor={colors.raisedSurface}
                 backgroundColor={colors.backdrop}
@@ -75,11 +93,11 @@ const DropdownRow = ({ label, options, value, onChange, placeholder, ...props })
                     accessibilityLabel: label,
                     persistentScrollbar: true
                 }}
-                style={StyleSheet.absoluteFill}
+                style={styles.trigger}
                 containerStyle={[
                     styles.list,
                     { backgroundColor: colors.surface },
-                    insetStyle
+                    getListMargins(placement, insets)
                 ]}
                 renderRightIcon={() => null}
                 renderItem={renderItem}
@@ -99,6 +117,7 @@ const DropdownRow = ({ label, options, value, onChange, placeholder, ...props })
 };
 
 const styles = StyleSheet.create({
+    trigger: { height: 0, overflow: "hidden" },
     list: { borderWidth: 0, borderRadius: RADII.card, overflow: "hidden" }
 });
 

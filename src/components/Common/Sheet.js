@@ -7,8 +7,19 @@ import ModalLayer from "./ModalLayer";
 import SheetSurface from "./SheetSurface";
 import Text from "./Text";
 
-/** A bottom sheet whose children scroll. Without `onDismiss` it cannot be closed. */
-const Sheet = ({ visible, title, subtitle, onDismiss, footer, children }) => {
+/**
+ * A bottom sheet, which cannot be closed without `onDismiss`. Content that is not
+ * `scrollable` gets no padding.
+ */
+const Sheet = ({
+    visible,
+    title,
+    subtitle,
+    onDismiss,
+    footer,
+    scrollable = true,
+    children
+}) => {
     const { top, bottom } = useSafeAreaInsets();
 
     const heading = (
@@ -39,12 +50,16 @@ const Sheet = ({ visible, title, subtitle, onDismiss, footer, children }) => {
                     paddingBottom: bottom + SPACING.lg
                 }}
             >
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
-                >
-                    {children}
-                </ScrollView>
+                {scrollable ? (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    children
+                )}
                 {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
             </SheetSurface>
         </ModalLayer>
