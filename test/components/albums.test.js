@@ -6,13 +6,8 @@ import { commitNewPictures } from "@/operations/import/newPictures";
 import { saveTimeRule } from "@/operations/timeRules";
 import { selectAlbumPictures } from "@/state/selectors/pictures";
 
-import {
-    addFollowedAlbum,
-    enterName,
-    getCellLabels,
-    pressButton,
-    pressControl
-} from "../support/albumScreens";
+import { addFollowedAlbum, getCellLabels } from "../support/albumScreens";
+import { enterName, pressButton, pressControl } from "../support/controls";
 import { createFakeServices } from "../support/fakeServices";
 import { createPhotos, createTruncatedPhoto } from "../support/photos";
 import { flushUpdates, renderApp } from "../support/renderApp";
@@ -137,6 +132,37 @@ describe("New album", () => {
             await screen.findByRole("button", { name: "Night, 3 pictures" })
         ).toBeOnTheScreen();
     });
+
+    test("opens the album after a share has covered the end of the import", async () => {
+        const { services } = await openNewAlbum(createPhotos(2));
+        services.images.pauseCalls("decode");
+        await pressButton("Save");
+        await act(async () => services.sharing.sharePhotosIn(createPhotos(1)));
+        services.images.resumeCalls();
+        await flushUpdates();
+        await screen.findByLabelText("Night, 2 pictures");
+
+        await pressButton("Cancel");
+
+        expect(await screen.findByText("2 pictures · Shuffle")).toBeOnTheScreen();
+    });
+
+    test.each([
+        ["Pick photos", "pickers", "pickPhotos", "Getting your photos…"],
+        ["Follow folder", "directories", "list", "Counting pictures…"]
+    ])(
+        "disables Save while %s is loading",
+        async (label, serviceName, name, expectedText) => {
+            const { services } = await openNewAlbum();
+            services.pickers.queueDirectory("Camera");
+            services[serviceName].pauseCalls(name);
+
+            await pressControl("radio", label);
+
+            expect(screen.getByText(expectedText)).toBeOnTheScreen();
+            expect(screen.getByLabelText("Save")).toBeDisabled();
+        }
+    );
 
     test("keeps the form's values when the write fails", async () => {
         const { services } = await openNewAlbum(createPhotos(2));
@@ -276,6 +302,30 @@ describe("picked album", () => {
         expect(getPictures(testApp)).toEqual(expectedPictures);
     });
 
+    const removeFirstPicture = async () => {
+        fireEvent(screen.getByLabelText("Picture 1"), "longPress");
+        await pressButton("Remove from album");
+        await pressButton("Remove");
+    };
+
+    test("ends the selection before the removed files are deleted", async () => {
+        const { services } = await openPickedAlbum();
+        services.files.pauseCalls("remove");
+
+        await removeFirstPicture();
+
+        expect(screen.queryByText("1 selected")).toBeNull();
+    });
+
+    test("restores the selection when the removal cannot be saved", async () => {
+        const { services } = await openPickedAlbum();
+        services.storage.rejectNextCall(new Error("SQLITE_FULL"));
+
+        await removeFirstPicture();
+
+        expect(screen.getByText("1 selected")).toBeOnTheScreen();
+    });
+
     test("ends the selection on Back and stays open", async () => {
         await openPickedAlbum();
         await pressButton("More actions");
@@ -312,6 +362,29 @@ describe("picked album", () => {
         expect(
             screen.getByLabelText("Album, 3 pictures, Home and Lock")
         ).toBeOnTheScreen();
+    });
+
+    test.each([
+        ["Home screen", "Saved. Home uses Night until 23:00, because a time rule wins."],
+        ["Lock screen", "Lock now uses Album"]
+    ])("says what shows after Use on %s", async (label, expectedMessage) => {
+        const testApp = await createTestStore({ pictureCount: 1, screens: [] });
+        const albumId = await addTestAlbum(testApp, { name: "Night", pictureCount: 1 });
+        await testApp.store.dispatch(
+            saveTimeRule({
+                screen: "home",
+                albumId,
+                start: "00:00",
+                end: "23:00",
+                weekdays: 127
+            })
+        );
+        await openAlbum(testApp);
+
+        await pressButton("Use on…");
+        await pressButton(`${label}, Not set up yet`);
+
+        expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     });
 });
 

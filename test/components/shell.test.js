@@ -1,10 +1,14 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 
+import { resumeApp } from "@/operations/lifecycle";
 import { showMessage } from "@/state/reducers/sessionReducer";
 
-import { pressButton } from "../support/albumScreens";
-import { renderApp } from "../support/renderApp";
+import { addFollowedAlbum } from "../support/albumScreens";
+import { pressButton } from "../support/controls";
+import { createPhotos } from "../support/photos";
+import { flushUpdates, renderApp } from "../support/renderApp";
 import { createTestStore, startBackgroundStore } from "../support/testStore";
 
 const ALBUM_CARD = { name: "Album, 1 picture" };
@@ -24,8 +28,9 @@ test("shows the loading state until the stored data is read", async () => {
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 
     testApp.services.storage.resumeCalls();
+    await flushUpdates();
 
-    expect(await screen.findByRole("button", ALBUM_CARD)).toBeOnTheScreen();
+    expect(screen.getByRole("button", ALBUM_CARD)).toBeOnTheScreen();
 });
 
 test("opens the stored albums on Retry after a failed read", async () => {
@@ -80,4 +85,106 @@ test("shows a message in the snackbar until it is dismissed", async () => {
     await pressButton("Dismiss message");
 
     expect(screen.queryByText("Saved")).toBeNull();
+});
+
+test("does not measure storage again after a scan that finds nothing", async () => {
+    const testApp = await createTestStore();
+    await addFollowedAlbum(testApp, createPhotos(1));
+    const { store, services } = await renderApp({ ...testApp, initialUrl: "/settings" });
+    services.files.clearCalls();
+    services.directories.pauseCalls("list");
+
+    act(() => {
+        store.dispatch(resumeApp());
+    });
+    await flushUpdates();
+    services.directories.resumeCalls();
+    await flushUpdates();
+
+    expect(services.files.getCalls("getSize")).toEqual([]);
+});
+
+describe("a double tap", () => {
+    // Both presses arrive before the next render, as on a busy JavaScript thread.
+    const pressTwice = async (label) => {
+        const control = screen.getByLabelText(label);
+        await act(async () => {
+            fireEvent.press(control);
+            fireEvent.press(control);
+        });
+        await flushUpdates();
+    };
+
+    test.each([/^Help/, "Add mode", /^Charging, /])(
+        "on %s opens one screen",
+        async (label) => {
+            await renderApp({ initialUrl: "/settings" });
+
+            await pressTwice(label);
+            await pressButton("Back");
+
+            expect(screen.getByRole("tab", { name: "Settings" })).toBeSelected();
+        }
+    );
+
+    test("on Back closes one screen", async () => {
+        await renderApp({ initialUrl: "/settings" });
+        await pressButton(/^Help/);
+
+        await pressTwice("Back");
+
+        expect(screen.getByRole("tab", { name: "Settings" })).toBeSelected();
+    });
+
+    test.each([
+        ["Restore a backup", "/", "pickBackupFile"],
+        ["Pick photos", "/albums/new", "pickPhotos"],
+        ["Follow folder", "/albums/new", "pickDirectory"]
+    ])("on %s opens one picker", async (label, initialUrl, pickerName) => {
+        const { services } = await renderApp({ initialUrl });
+
+        await pressTwice(label);
+
+        expect(services.pickers.getCalls(pickerName)).toHaveLength(1);
+    });
+});
+
+describe("differences between Android and the browser", () => {
+    const getStyle = (element) => StyleSheet.flatten(element.props.style) ?? {};
+
+    /** Returns `{ element, parent }` for every host element under `parent`. */
+    const getDescendants = (parent) =>
+        (parent.children ?? [])
+            .filter((element) => typeof element !== "string")
+            .flatMap((element) => [{ element, parent }, ...getDescendants(element)]);
+
+    const getElements = () =>
+        getDescendants({ props: {}, children: [screen.toJSON()].flat() });
+
+    // Yoga resolves these percentages against the parent's size without its padding.
+    test("no absolute child of a padded parent has a percentage", async () => {
+        const testApp = await createTestStore({ pictureCount: 1 });
+        await renderApp({ ...testApp, initialUrl: `/albums/${testApp.albumId}` });
+
+        const faultyStyles = getElements()
+            .filter(({ parent }) =>
+                Object.keys(getStyle(parent)).some((key) => key.startsWith("padding"))
+            )
+            .map(({ element }) => getStyle(element))
+            .filter((style) => style.position === "absolute")
+            .filter((style) => Object.values(style).some((value) => /%$/.test(value)));
+
+        expect(faultyStyles).toEqual([]);
+    });
+
+    test("a field's error is a live region, which only a View can be", async () => {
+        await renderApp({ initialUrl: "/albums/new" });
+
+        await pressButton("Save");
+
+        expect(screen.getByRole("alert")).toMatchObject({
+            type: "View",
+            props: { "aria-live": "polite" }
+        });
+    });
 });

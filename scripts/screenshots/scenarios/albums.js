@@ -60,7 +60,10 @@ scenario("picked photos", async ({ app, page, capture }) => {
         ...(await app.createPhotos(7)),
         DAMAGED_FILE
     ]);
+    await app.callService("pickers.pauseCalls", "pickPhotos");
     await pressButton(page, "Retry");
+    await capture("Getting photos");
+    await app.callService("pickers.resumeCalls");
     await capture("Photos picked");
 
     await pressButton(page, "Back");

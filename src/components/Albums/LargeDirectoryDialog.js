@@ -1,9 +1,8 @@
 import Banner from "@/components/Common/Banner";
 import ConfirmDialog from "@/components/Common/ConfirmDialog";
+import ValueRow from "@/components/Common/ValueRow";
 import { formatBytes, formatCount } from "@/utils/format";
 import { MAX_PICTURE_COUNT } from "@/utils/limits";
-
-import SizeRow from "./SizeRow";
 
 /** Asks before a large `directory`, a result of `measureDirectory` with its name, is copied. */
 const LargeDirectoryDialog = ({ directory, onConfirm, onDismiss }) => {
@@ -20,8 +19,8 @@ const LargeDirectoryDialog = ({ directory, onConfirm, onDismiss }) => {
             onConfirm={onConfirm}
             onDismiss={onDismiss}
         >
-            <SizeRow label="Size of the originals" value={formatBytes(totalBytes)} />
-            <SizeRow label="Free on this phone" value={formatBytes(freeBytes)} />
+            <ValueRow label="Size of the originals" value={formatBytes(totalBytes)} />
+            <ValueRow label="Free on this phone" value={formatBytes(freeBytes)} />
             {exceedsLimit && (
                 <Banner
                     message={`Wallturn holds up to ${formatCount(MAX_PICTURE_COUNT, "picture")}, so some will be left out.`}

@@ -1,6 +1,9 @@
 import { formatCount, formatNumber } from "@/utils/format";
 import { MAX_PICTURE_COUNT } from "@/utils/limits";
 
+export const PICKING_LABEL = "Getting your photos…";
+export const MEASURING_LABEL = "Counting pictures…";
+
 const STOP_NOTICES = {
     cancelled: { tone: "info", title: "Stopped adding pictures" },
     storageFull: {

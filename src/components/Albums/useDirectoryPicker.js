@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useOperation } from "@/hooks/useOperation";
 import { useServices } from "@/hooks/useServices";
 import { releaseUnusedDirectory } from "@/operations/albums";
@@ -18,7 +19,7 @@ export const useDirectoryPicker = (onPicked) => {
     const [isMeasuring, setIsMeasuring] = useState(false);
     const [largeDirectory, setLargeDirectory] = useState(null);
 
-    const pickDirectory = async () => {
+    const [pickDirectory] = useExclusiveAction(async () => {
         const { value: grant } = await runOperation(() => pickers.pickDirectory());
         if (!grant) return;
 
@@ -29,7 +30,7 @@ export const useDirectoryPicker = (onPicked) => {
         if (!ok) dispatch(releaseUnusedDirectory(grant.uri));
         else if (size.needsConfirmation) setLargeDirectory({ ...grant, ...size });
         else onPicked({ ...grant, ...size });
-    };
+    });
 
     const dialogProps = {
         directory: largeDirectory,

@@ -1,10 +1,12 @@
 import { useState } from "react";
 
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useServices } from "@/hooks/useServices";
 import { STORAGE_RESERVE_BYTES } from "@/utils/limits";
 
 /**
  * `pickPhotos()` opens the system picker and passes a non-empty selection to `onPicked`.
+ * `isPicking` outlasts the picker's window, while the selection is copied to the cache.
  * After a rejection, `failure` is "denied" or "storageFull" until the next attempt.
  */
 export const usePhotoPicker = (onPicked) => {
@@ -18,12 +20,12 @@ export const usePhotoPicker = (onPicked) => {
         setFailure(freeBytes < STORAGE_RESERVE_BYTES ? "storageFull" : "denied");
     };
 
-    const pickPhotos = async () => {
+    const [pickPhotos, isPicking] = useExclusiveAction(async () => {
         clearFailure();
         const photos = await pickers.pickPhotos().catch(() => null);
         if (photos === null) await diagnoseFailure();
         else if (photos.length > 0) onPicked(photos);
-    };
+    });
 
-    return { pickPhotos, failure, clearFailure };
+    return { pickPhotos, isPicking, failure, clearFailure };
 };

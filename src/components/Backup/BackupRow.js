@@ -1,20 +1,23 @@
 import { useState } from "react";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import ListRow from "@/components/Common/ListRow";
+import { useDiskUsage } from "@/hooks/useDiskUsage";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useOperation } from "@/hooks/useOperation";
 import { useServices } from "@/hooks/useServices";
 import { saveBackup, shareBackup } from "@/operations/backup/createBackup";
 import { showMessage } from "@/state/reducers/sessionReducer";
+import { selectTotalPictureCount } from "@/state/selectors/pictures";
 import { formatBytes, formatCount } from "@/utils/format";
+import { PICTURES_DIRECTORY } from "@/utils/paths";
 
 import BackupSheet from "./BackupSheet";
 import NoticeDialog from "./NoticeDialog";
 import ProgressDialog from "./ProgressDialog";
-import { useBackupSize } from "./useBackupSize";
 import { useProgress } from "./useProgress";
 
-const formatSize = ({ pictureCount, totalBytes }) =>
+const formatSize = (pictureCount, totalBytes) =>
     [formatCount(pictureCount, "picture"), totalBytes && formatBytes(totalBytes)]
         .filter(Boolean)
         .join(" · ");
@@ -23,7 +26,9 @@ const BackupRow = () => {
     const dispatch = useDispatch();
     const runOperation = useOperation();
     const { pickers } = useServices();
-    const sizeText = formatSize(useBackupSize());
+    const pictureCount = useSelector(selectTotalPictureCount);
+    const { usedBytes } = useDiskUsage(PICTURES_DIRECTORY);
+    const sizeText = formatSize(pictureCount, usedBytes);
     const [progress, onProgress] = useProgress();
     const [step, setStep] = useState("idle");
     const [notice, setNotice] = useState(null);
@@ -44,12 +49,12 @@ const BackupRow = () => {
         return ok;
     };
 
-    const saveToDirectory = async () => {
+    const [saveToDirectory] = useExclusiveAction(async () => {
         const { value: directory } = await runOperation(() => pickers.pickDirectory());
         if (directory && (await runBackup(saveBackup({ directory, onProgress })))) {
             dispatch(showMessage(`Backup saved in ${directory.name}`));
         }
-    };
+    });
 
     return (
         <>

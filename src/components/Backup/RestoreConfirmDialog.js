@@ -1,9 +1,9 @@
 import { format } from "date-fns/format";
 import { useSelector } from "react-redux";
 
-import SizeRow from "@/components/Albums/SizeRow";
 import Banner from "@/components/Common/Banner";
 import ConfirmDialog from "@/components/Common/ConfirmDialog";
+import ValueRow from "@/components/Common/ValueRow";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { selectAlbums } from "@/state/selectors/albums";
 import { selectTotalPictureCount } from "@/state/selectors/pictures";
@@ -32,12 +32,12 @@ const RestoreConfirmDialog = ({ backup: { createdAt, state }, ...props }) => {
             destructive={Boolean(lossText)}
             {...props}
         >
-            <SizeRow label="Albums" value={formatNumber(state.albums.length)} />
-            <SizeRow
+            <ValueRow label="Albums" value={formatNumber(state.albums.length)} />
+            <ValueRow
                 label="Pictures"
                 value={formatNumber(selectTotalPictureCount(state))}
             />
-            <SizeRow label="Time rules" value={formatNumber(state.timeRules.length)} />
+            <ValueRow label="Time rules" value={formatNumber(state.timeRules.length)} />
             {lossText && (
                 <Banner
                     message={`This replaces everything in Wallturn: ${lossText}. It can’t be undone.`}

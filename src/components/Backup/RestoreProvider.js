@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useOperation } from "@/hooks/useOperation";
 import { useServices } from "@/hooks/useServices";
 import { applyRestore } from "@/operations/backup/applyRestore";
@@ -23,10 +24,10 @@ const RestoreProvider = ({ children }) => {
     const { pickers } = useServices();
     const [progress, onProgress] = useProgress();
     const [{ step, backup, errorMessage }, setFlow] = useState(IDLE);
-    const close = () => setFlow(IDLE);
+    const closeFlow = () => setFlow(IDLE);
     const onError = (errorMessage) => setFlow({ step: "failed", errorMessage });
 
-    const startRestore = async () => {
+    const [startRestore] = useExclusiveAction(async () => {
         const { value: file } = await runOperation(() => pickers.pickBackupFile());
         if (!file) return;
         onProgress(0);
@@ -35,7 +36,7 @@ const RestoreProvider = ({ children }) => {
             onError
         });
         if (result.ok) setFlow({ step: "confirming", backup: result.value });
-    };
+    });
 
     const confirmRestore = async () => {
         setFlow({ step: "replacing" });
@@ -44,13 +45,13 @@ const RestoreProvider = ({ children }) => {
         if (backup.state.albums.some(({ source }) => source === "folder")) {
             setFlow({ step: "reselecting" });
         } else {
-            close();
+            closeFlow();
             dispatch(showMessage("Backup restored"));
         }
     };
 
     const cancelRestore = () => {
-        close();
+        closeFlow();
         dispatch(discardStagedRestore());
     };
 
@@ -68,12 +69,14 @@ const RestoreProvider = ({ children }) => {
                 />
             )}
             {step === "replacing" && <ProgressDialog title="Restoring" />}
-            {step === "reselecting" && <ReselectDirectoriesDialog onDismiss={close} />}
+            {step === "reselecting" && (
+                <ReselectDirectoriesDialog onDismiss={closeFlow} />
+            )}
             {step === "failed" && (
                 <NoticeDialog
                     title="Couldn’t restore"
                     message={`${errorMessage}\n\nNothing on this phone was changed.`}
-                    onDismiss={close}
+                    onDismiss={closeFlow}
                 />
             )}
         </RestoreContext>

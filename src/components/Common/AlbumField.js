@@ -16,7 +16,7 @@ const AlbumField = (props) => {
             icon="image-plus-outline"
             title="Create an album"
             subtitle={props.label}
-            onPress={() => router.push("/albums/new")}
+            onPress={() => router.navigate("/albums/new")}
         />
     );
 };

@@ -3,11 +3,11 @@ import { TextInput } from "react-native-paper";
 
 import { RADII, SPACING } from "@/theme/tokens";
 
-import FieldError from "./FieldError";
+import FieldNote from "./FieldNote";
 
 /** `error` is the message shown under the field. Other props go to the input. */
 const TextField = ({ label, error, ...props }) => (
-    <View style={styles.field}>
+    <View>
         <TextInput
             mode="outlined"
             label={label}
@@ -16,12 +16,12 @@ const TextField = ({ label, error, ...props }) => (
             outlineStyle={styles.outline}
             {...props}
         />
-        <FieldError message={error} />
+        <FieldNote error={error} style={styles.note} />
     </View>
 );
 
 const styles = StyleSheet.create({
-    field: { gap: SPACING.xs },
+    note: { marginTop: SPACING.xs, paddingHorizontal: SPACING.lg },
     outline: { borderRadius: RADII.tile }
 });
 

@@ -24,7 +24,7 @@ const ModeRow = ({ mode, moveButtons }) => {
     );
     const isManual = mode.kind === "manual";
 
-    const openEditor = () => router.push(`/modes/edit?modeId=${mode.id}`);
+    const openEditor = () => router.navigate(`/modes/edit?modeId=${mode.id}`);
 
     const switchMode = (isOn) => {
         if (isOn && !hasAlbum(mode)) openEditor();

@@ -21,7 +21,7 @@ const ModeSection = () => {
                 actionLabel="Add"
                 actionIcon="plus"
                 actionAccessibilityLabel="Add mode"
-                onAction={() => router.push("/modes/edit")}
+                onAction={() => router.navigate("/modes/edit")}
             />
             <PriorityList
                 items={modes}

@@ -45,7 +45,7 @@ const SettingsScreen = () => {
                                 icon="help-circle-outline"
                                 title="Help"
                                 subtitle="Every setting explained"
-                                onPress={() => router.push("/help")}
+                                onPress={() => router.navigate("/help")}
                             />
                             <ListRow
                                 icon="shield-check-outline"

@@ -9,6 +9,7 @@ import { selectAlbumPictures } from "@/state/selectors/pictures";
 import ImportProgress from "../ImportProgress";
 import LargeDirectoryDialog from "../LargeDirectoryDialog";
 import PhotoPickerDialog from "../PhotoPickerDialog";
+import { MEASURING_LABEL, PICKING_LABEL } from "../importText";
 import EmptyAlbum from "./EmptyAlbum";
 import FilledAlbum from "./FilledAlbum";
 import { useAlbumActions } from "./useAlbumActions";
@@ -38,7 +39,8 @@ const AlbumDetail = ({ album }) => {
 
     const footer =
         (isImporting && <ImportProgress albumId={album.id} />) ||
-        (isMeasuring && <ProgressCard label="Counting pictures…" />);
+        (isMeasuring && <ProgressCard label={MEASURING_LABEL} />) ||
+        (actions.photoPicker.isPicking && <ProgressCard label={PICKING_LABEL} />);
     const contentProps = { album, actions, isImporting, footer };
 
     return (

@@ -18,13 +18,14 @@ const SelectionHeader = ({ album, pictures, selection }) => {
     const [isConfirming, setIsConfirming] = useState(false);
     const isAllSelected = selectedIds.size === pictures.length;
 
+    // Deleting thousands of files takes seconds, so the selection does not wait for it.
     const removeSelected = async () => {
-        setIsConfirming(false);
         const pictureIds = [...selectedIds];
+        endSelection();
         const { ok } = await runOperation(
             removePictures({ albumId: album.id, pictureIds })
         );
-        if (ok) endSelection();
+        if (!ok) selectIds(pictureIds);
     };
 
     return (

@@ -25,7 +25,7 @@ const getDirectoryError = ({ source, directory }, album) =>
 /** Edits `album`, or creates an album without one. */
 const AlbumForm = ({ album }) => {
     const albumDraft = useAlbumDraft(album);
-    const { draft, hasEdits, changeDraft, handOverPhotos } = albumDraft;
+    const { draft, hasEdits, isLoading, changeDraft, handOverPhotos } = albumDraft;
     const { saveDraft, isSaving, savedAlbumId } = useAlbumSave({
         album,
         onImport: handOverPhotos
@@ -38,6 +38,7 @@ const AlbumForm = ({ album }) => {
     );
     const [wasSubmitted, setWasSubmitted] = useState(false);
 
+    const isBusy = isLoading || isSaving;
     const nameError = getNameError(draft.name);
     const directoryError = getDirectoryError(draft, album);
 
@@ -49,7 +50,7 @@ const AlbumForm = ({ album }) => {
     const footer = isImporting ? (
         <ImportProgress albumId={savedAlbumId} />
     ) : (
-        <Button label="Save" disabled={isSaving} onPress={submitForm} />
+        <Button label="Save" disabled={isBusy} onPress={submitForm} />
     );
 
     const header = (
@@ -75,7 +76,7 @@ const AlbumForm = ({ album }) => {
                 album={album}
                 albumDraft={albumDraft}
                 directoryError={wasSubmitted ? directoryError : null}
-                disabled={isSaving}
+                disabled={isBusy}
             />
             <OrderSection
                 order={draft.order}

@@ -1,10 +1,10 @@
-import { ActivityIndicator } from "react-native";
-
-import FieldError from "@/components/Common/FieldError";
+import FieldNote from "@/components/Common/FieldNote";
 import ListRow from "@/components/Common/ListRow";
 import RowGroup from "@/components/Common/RowGroup";
-import { useColors } from "@/theme/useColors";
 import { formatBytes, formatCount } from "@/utils/format";
+
+import { MEASURING_LABEL } from "../importText";
+import BusyRow from "./BusyRow";
 
 const describeDirectory = (album, directory) => {
     if (directory) {
@@ -25,32 +25,21 @@ const describeDirectory = (album, directory) => {
 
 /** Shows the newly picked `directory`, or else the one that `album` follows. */
 const DirectoryRow = ({ album, directory, error, isMeasuring, disabled, onPress }) => {
-    const colors = useColors();
+    if (isMeasuring) {
+        return <BusyRow icon="folder-search-outline" title={MEASURING_LABEL} />;
+    }
 
     return (
         <>
             <RowGroup>
-                {isMeasuring ? (
-                    <ListRow
-                        icon="folder-search-outline"
-                        title="Counting pictures…"
-                        trailing={
-                            <ActivityIndicator
-                                accessibilityLabel="Counting"
-                                color={colors.accent}
-                            />
-                        }
-                    />
-                ) : (
-                    <ListRow
-                        icon="folder-outline"
-                        disabled={disabled}
-                        onPress={onPress}
-                        {...describeDirectory(album, directory)}
-                    />
-                )}
+                <ListRow
+                    icon="folder-outline"
+                    disabled={disabled}
+                    onPress={onPress}
+                    {...describeDirectory(album, directory)}
+                />
             </RowGroup>
-            <FieldError message={error} />
+            <FieldNote error={error} />
         </>
     );
 };

@@ -1,9 +1,6 @@
-import { StyleSheet } from "react-native";
-
+import FieldNote from "@/components/Common/FieldNote";
 import SectionHeader from "@/components/Common/SectionHeader";
 import SegmentedControl from "@/components/Common/SegmentedControl";
-import Text from "@/components/Common/Text";
-import { SPACING } from "@/theme/tokens";
 
 import { ORDER_LABELS } from "../orderLabels";
 
@@ -24,14 +21,8 @@ const OrderSection = ({ order, disabled, onChange }) => (
             disabled={disabled}
             onChange={onChange}
         />
-        <Text variant="bodySmall" color="secondaryText" style={styles.explanation}>
-            {EXPLANATIONS[order]}
-        </Text>
+        <FieldNote hint={EXPLANATIONS[order]} />
     </>
 );
-
-const styles = StyleSheet.create({
-    explanation: { paddingHorizontal: SPACING.xs }
-});
 
 export default OrderSection;

@@ -8,8 +8,12 @@ import { SPACING, TOUCH_TARGET } from "@/theme/tokens";
 import { formatCount } from "@/utils/format";
 
 import PhotoStrip from "../PhotoStrip";
+import { PICKING_LABEL } from "../importText";
+import BusyRow from "./BusyRow";
 
-const PickedPhotos = ({ photos, isNewAlbum, disabled, onAdd, onClear }) => {
+const PickedPhotos = ({ photos, isNewAlbum, isPicking, disabled, onAdd, onClear }) => {
+    if (isPicking) return <BusyRow icon="image-sync-outline" title={PICKING_LABEL} />;
+
     if (photos.length === 0) {
         return (
             <RowGroup>

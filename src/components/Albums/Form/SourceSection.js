@@ -4,19 +4,13 @@ import SectionHeader from "@/components/Common/SectionHeader";
 
 import LargeDirectoryDialog from "../LargeDirectoryDialog";
 import PhotoPickerDialog from "../PhotoPickerDialog";
-import { useDirectoryPicker } from "../useDirectoryPicker";
-import { usePhotoPicker } from "../usePhotoPicker";
 import DirectoryRow from "./DirectoryRow";
 import PickedPhotos from "./PickedPhotos";
 import SourceCard from "./SourceCard";
 
 /** The "Pictures" part of the form. `albumDraft` is the result of `useAlbumDraft`. */
 const SourceSection = ({ album, albumDraft, directoryError, disabled }) => {
-    const { draft, changeDraft, clearPhotos, replaceDirectory } = albumDraft;
-    const photoPicker = usePhotoPicker((photos) =>
-        changeDraft({ photos: [...draft.photos, ...photos] })
-    );
-    const directoryPicker = useDirectoryPicker(replaceDirectory);
+    const { draft, changeDraft, clearPhotos, photoPicker, directoryPicker } = albumDraft;
     const isPicked = draft.source === "picked";
 
     const choosePhotos = () => {
@@ -54,6 +48,7 @@ const SourceSection = ({ album, albumDraft, directoryError, disabled }) => {
                 <PickedPhotos
                     photos={draft.photos}
                     isNewAlbum={!album}
+                    isPicking={photoPicker.isPicking}
                     disabled={disabled}
                     onAdd={photoPicker.pickPhotos}
                     onClear={clearPhotos}

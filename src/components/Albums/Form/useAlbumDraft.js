@@ -5,6 +5,9 @@ import { useServices } from "@/hooks/useServices";
 import { releaseUnusedDirectory } from "@/operations/albums";
 import { logError } from "@/utils/errors";
 
+import { useDirectoryPicker } from "../useDirectoryPicker";
+import { usePhotoPicker } from "../usePhotoPicker";
+
 const createDraft = (album) => ({
     name: album?.name ?? "",
     order: album?.order ?? "shuffle",
@@ -15,8 +18,8 @@ const createDraft = (album) => ({
 });
 
 /**
- * The form's unsaved values. The picker's cache copies and a directory grant that the
- * draft still holds when the form closes are released.
+ * The form's unsaved values and the pickers that fill them. The picker's cache copies and
+ * a directory grant that the draft still holds when the form closes are released.
  */
 export const useAlbumDraft = (album) => {
     const dispatch = useDispatch();
@@ -35,10 +38,14 @@ export const useAlbumDraft = (album) => {
         changeDraft({ photos: [] });
     };
 
-    const replaceDirectory = (directory) => {
+    const photoPicker = usePhotoPicker((photos) =>
+        changeDraft({ photos: [...draft.photos, ...photos] })
+    );
+
+    const directoryPicker = useDirectoryPicker((directory) => {
         if (directory.uri !== draft.directory?.uri) releaseDirectory();
         changeDraft({ directory });
-    };
+    });
 
     // An import outlives the form and releases the photos itself.
     const handOverPhotos = () => {
@@ -51,7 +58,9 @@ export const useAlbumDraft = (album) => {
     });
     useEffect(() => () => onClose(), []);
 
+    const isLoading = photoPicker.isPicking || directoryPicker.isMeasuring;
     const hasEdits =
+        isLoading ||
         ["name", "order", "source"].some((key) => draft[key] !== initialDraft[key]) ||
         draft.photos.length > 0 ||
         draft.directory !== null;
@@ -59,9 +68,11 @@ export const useAlbumDraft = (album) => {
     return {
         draft,
         hasEdits,
+        isLoading,
+        photoPicker,
+        directoryPicker,
         changeDraft,
         clearPhotos,
-        replaceDirectory,
         handOverPhotos
     };
 };

@@ -1,4 +1,4 @@
-import { useNavigation, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -18,7 +18,6 @@ const getDirectory = ({ source, directory }) =>
  */
 export const useAlbumSave = ({ album, onImport }) => {
     const router = useRouter();
-    const navigation = useNavigation();
     const goBack = useGoBack();
     const runOperation = useOperation();
     const [isSaving, setIsSaving] = useState(false);
@@ -47,8 +46,6 @@ export const useAlbumSave = ({ album, onImport }) => {
             await runOperation(importPhotos({ albumId, photos: draft.photos }));
         }
 
-        // The user can leave during the import, which then continues without this screen.
-        if (!navigation.isFocused()) return;
         leaveScreen(album ? goBack : () => router.replace(`/albums/${albumId}`));
     };
 

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
-import Text from "@/components/Common/Text";
 import { SPACING } from "@/theme/tokens";
 
-const SizeRow = ({ label, value }) => (
+import Text from "./Text";
+
+const ValueRow = ({ label, value }) => (
     <View accessible style={styles.row}>
         <Text style={styles.label}>{label}</Text>
         <Text variant="label">{value}</Text>
@@ -15,4 +16,4 @@ const styles = StyleSheet.create({
     label: { flex: 1 }
 });
 
-export default SizeRow;
+export default ValueRow;
