@@ -9,6 +9,7 @@ import {
 } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 import { Image } from "expo-image";
+import { ScrollView } from "react-native";
 import ColorPicker from "reanimated-color-picker";
 
 import DesignPreview from "@/components/Designs/DesignPreview";
@@ -188,6 +189,19 @@ describe("design editor", () => {
         expect(getSwatchColors()).toEqual(DESIGN.colors);
     });
 
+    test("no scroll view around the colour code takes a tap to close the keyboard", async () => {
+        await renderEditor();
+        await pressButton(/^Colour 2/);
+
+        await pressButton(/^Enter a colour code/);
+
+        const settings = screen
+            .UNSAFE_getAllByType(ScrollView)
+            .filter((view) => within(view).queryByLabelText("Colour code"))
+            .map(({ props }) => props.keyboardShouldPersistTaps);
+        expect(new Set(settings)).toEqual(new Set(["handled"]));
+    });
+
     test("colours can be removed until two remain", async () => {
         await renderEditor();
 
@@ -321,6 +335,23 @@ describe("design editor", () => {
     ])("parseColorCode(%j) returns %j", (text, expectedColor) => {
         expect(parseColorCode(text)).toBe(expectedColor);
     });
+});
+
+// SkiaPictureView redraws whenever it receives props.
+test.each([
+    [`/design-editor?designId=${DESIGN.id}`, "Palettes"],
+    [`/viewer/design?designId=${DESIGN.id}`, "Set now"],
+    ["/effects?target=home", "See the full preview"]
+])("%s does not redraw its picture when %s is pressed", async (initialUrl, label) => {
+    const findViews = () =>
+        screen.findAllByTestId("recorded-picture", { includeHiddenElements: true });
+    await renderApp({ initialUrl });
+    const [{ props: initialProps }] = await findViews();
+
+    await pressButton(label);
+
+    const [view] = await findViews();
+    expect(view.props.style).toBe(initialProps.style);
 });
 
 describe("useDesignPicture", () => {

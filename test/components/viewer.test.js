@@ -144,6 +144,23 @@ describe("album viewer", () => {
     });
 });
 
+test("closing the Framer during its save returns to the Viewer only", async () => {
+    const testApp = await createAlbumStore({ pictureCount: 1 });
+    const { services, albumId } = testApp;
+    await renderApp({ ...testApp, initialUrl: `/viewer/album?albumId=${albumId}` });
+    await pressButton("Frame for Home");
+    layOutFramer();
+    await pressButton("Zoom in");
+    services.storage.pauseCalls("set");
+    await pressButton("Save");
+
+    await pressButton("Close");
+    await act(async () => services.storage.resumeCalls());
+    await screen.findByText("Framing saved for Home");
+
+    expect(queryButton("Set now")).toBeOnTheScreen();
+});
+
 describe("current wallpaper viewer", () => {
     test("opens on the target screen", async () => {
         await renderApp({

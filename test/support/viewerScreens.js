@@ -35,7 +35,7 @@ export const readSetBitmap = (services, screenName) =>
 
 /** Returns the pixels that the on-screen preview draws, at SCREEN_SIZE. */
 export const readPreviewBitmap = () => {
-    const { picture, style } = screen.getByTestId("wallpaper-preview").props;
+    const { picture, style } = screen.getByTestId("recorded-picture").props;
     const image = renderImage(SCREEN_SIZE, (canvas) => {
         canvas.scale(SCREEN_SIZE.width / style.width, SCREEN_SIZE.height / style.height);
         canvas.drawPicture(picture);

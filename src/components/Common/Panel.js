@@ -15,6 +15,8 @@ const Panel = ({ style, children }) => {
     return (
         <View style={[styles.anchor, { bottom: bottom + SPACING.md }]}>
             <ScrollView
+                // Also governs the taps in a dialog that is rendered inside the panel.
+                keyboardShouldPersistTaps="handled"
                 style={[
                     styles.panel,
                     {

@@ -1,9 +1,10 @@
-import { SkiaPictureView } from "@shopify/react-native-skia";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+
+import RecordedPicture from "@/components/Common/RecordedPicture";
+import { useScreenSize } from "@/hooks/useScreenSize";
 
 import DesignImage from "./DesignImage";
 import { useDesignPicture } from "./useDesignPicture";
-import { useScreenSize } from "./useScreenSize";
 import { useThumbnailCache } from "./useThumbnailCache";
 
 /** Draws the whole of the design's PNG, as large as fits `maxSize` in dp. */
@@ -17,18 +18,12 @@ const DesignPreview = ({ design, maxSize }) => {
     const placeholderPath = useThumbnailCache().getStoredPath(design);
     const size = { width: screenSize.width * scale, height: screenSize.height * scale };
 
-    // Canvas reads its picture asynchronously, possibly after the picture is disposed;
-    // SkiaPictureView takes its own reference during the commit.
     return (
         <View aria-hidden style={size}>
             <DesignImage design={design} path={placeholderPath} />
-            {picture && <SkiaPictureView picture={picture} style={styles.canvas} />}
+            {picture && <RecordedPicture picture={picture} {...size} />}
         </View>
     );
 };
-
-const styles = StyleSheet.create({
-    canvas: { flex: 1, pointerEvents: "none" }
-});
 
 export default DesignPreview;

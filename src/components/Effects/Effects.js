@@ -4,11 +4,11 @@ import { ActivityIndicator } from "react-native-paper";
 import { fitContainer } from "react-native-zoom-toolkit";
 import { useSelector } from "react-redux";
 
-import ClockOverlay from "@/components/Common/ClockOverlay";
-import DockOverlay from "@/components/Common/DockOverlay";
 import Screen from "@/components/Common/Screen";
+import ScreenOverlay from "@/components/Common/ScreenOverlay";
 import FadingLayer from "@/components/Viewer/FadingLayer";
 import { useLayoutSize } from "@/hooks/useLayoutSize";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { getReadableDarken } from "@/rendering/clockContrast";
 import { CENTERED_CROP } from "@/rendering/cropGeometry";
 import { DOCK_ZONE } from "@/rendering/screenZones";
@@ -21,7 +21,7 @@ import { usePreviewImage } from "./usePreviewImage";
 
 const Effects = ({ screen }) => {
     const config = useSelector((state) => state.screens[screen]);
-    const screenSize = useSelector((state) => state.session.screenSize);
+    const screenSize = useScreenSize();
     const { width, height } = useWindowDimensions();
     const [layoutSize, onLayout] = useLayoutSize({ width, height });
     const viewSize = fitContainer(screenSize.width / screenSize.height, layoutSize);
@@ -56,7 +56,7 @@ const Effects = ({ screen }) => {
                             style={styles.spinner}
                         />
                     )}
-                    {screen === "lock" ? <ClockOverlay /> : <DockOverlay />}
+                    <ScreenOverlay screen={screen} />
                 </View>
             </Pressable>
             {areControlsVisible && (

@@ -1,6 +1,6 @@
-import { SkiaPictureView } from "@shopify/react-native-skia";
 import { useMemo } from "react";
 
+import RecordedPicture from "@/components/Common/RecordedPicture";
 import { useDisposal } from "@/hooks/useDisposal";
 import { recordPreview } from "@/rendering/preview";
 
@@ -18,14 +18,7 @@ const WallpaperPreview = ({ image, effects, width, height }) => {
     );
     useDisposal(picture);
 
-    // Not Canvas, which reads its children later, when `picture` may be disposed.
-    return (
-        <SkiaPictureView
-            testID="wallpaper-preview"
-            picture={picture}
-            style={{ width, height }}
-        />
-    );
+    return <RecordedPicture picture={picture} width={width} height={height} />;
 };
 
 export default WallpaperPreview;

@@ -6,6 +6,7 @@ import { STARTER_DESIGNS } from "@/designs/catalog";
 import { renderDesign } from "@/designs/renderDesign";
 import { useDisposal } from "@/hooks/useDisposal";
 import { useFramedImage } from "@/hooks/useFramedImage";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { CENTERED_CROP } from "@/rendering/cropGeometry";
 import { limitWidth } from "@/rendering/preview";
 import { selectCurrentPicture } from "@/state/selectors/rotation";
@@ -17,7 +18,7 @@ import { selectCurrentPicture } from "@/state/selectors/rotation";
 export const usePreviewImage = (screen, viewWidth) => {
     const picture = useSelector((state) => selectCurrentPicture(state, screen));
     const defaultFit = useSelector((state) => state.screens[screen].defaultFit);
-    const screenSize = useSelector((state) => state.session.screenSize);
+    const screenSize = useScreenSize();
     const { width, height } = limitWidth(screenSize, viewWidth * PixelRatio.get());
 
     const { image, hasFailed } = useFramedImage({

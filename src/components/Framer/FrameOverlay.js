@@ -1,14 +1,13 @@
 import { StyleSheet, View } from "react-native";
 
-import ClockOverlay from "@/components/Common/ClockOverlay";
-import DockOverlay from "@/components/Common/DockOverlay";
+import ScreenOverlay from "@/components/Common/ScreenOverlay";
 import { CLOCK_ZONE, DOCK_ZONE, getZoneRect } from "@/rendering/screenZones";
 import { RADII } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
 const GUIDES = {
-    home: { zone: DOCK_ZONE, Overlay: DockOverlay, testID: "dock-guide" },
-    lock: { zone: CLOCK_ZONE, Overlay: ClockOverlay, testID: "clock-guide" }
+    home: { zone: DOCK_ZONE, testID: "dock-guide" },
+    lock: { zone: CLOCK_ZONE, testID: "clock-guide" }
 };
 const GUIDE_FILL = "rgba(0, 0, 0, 0.08)";
 
@@ -17,7 +16,7 @@ const getRectStyle = ({ x, y, width, height }) => ({ left: x, top: y, width, hei
 /** Dims the picture outside `frame`, and marks the clock or the dock inside it. */
 const FrameOverlay = ({ screen, frame }) => {
     const colors = useColors();
-    const { zone, Overlay, testID } = GUIDES[screen];
+    const { zone, testID } = GUIDES[screen];
     // One wide border dims everything around the frame's rounded corners.
     const borderWidth = Math.ceil(Math.max(frame.x, frame.y)) + RADII.card;
     const maskStyle = {
@@ -39,7 +38,7 @@ const FrameOverlay = ({ screen, frame }) => {
                     { borderColor: colors.onPicture }
                 ]}
             />
-            <Overlay />
+            <ScreenOverlay screen={screen} />
         </View>
     );
 };

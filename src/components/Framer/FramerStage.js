@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { fitContainer } from "react-native-zoom-toolkit";
-import { useSelector } from "react-redux";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { transformCrop } from "@/rendering/cropGeometry";
 import { SPACING, TOUCH_TARGET } from "@/theme/tokens";
 
@@ -31,7 +31,7 @@ const getFrameRect = (screenSize, stageSize) => {
 /** The picture behind a frame of the screen's shape, with its gestures and buttons. */
 const FramerStage = ({ picture, screen, stageSize, cropDraft, onError }) => {
     const { crop, liveCrop, changeCrop, commitCrop } = cropDraft;
-    const screenSize = useSelector((state) => state.session.screenSize);
+    const screenSize = useScreenSize();
     const frame = getFrameRect(screenSize, stageSize);
     const pictureSize = { width: picture.width, height: picture.height };
     const isFill = crop.fit === "fill";

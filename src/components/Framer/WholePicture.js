@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
 
 import WallpaperPreview from "@/components/Effects/WallpaperPreview";
 import { useFramedImage } from "@/hooks/useFramedImage";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { CENTERED_CROP } from "@/rendering/cropGeometry";
 import { NO_EFFECTS } from "@/rendering/drawWallpaper";
 import { limitWidth } from "@/rendering/preview";
@@ -14,7 +14,7 @@ const WHOLE_CROP = { ...CENTERED_CROP, fit: "blurFit" };
 /** The whole picture over its blurred copy, drawn in `frame` as it will be set. */
 const WholePicture = ({ path, frame, onError }) => {
     const { x, y, width, height } = frame;
-    const screenSize = useSelector((state) => state.session.screenSize);
+    const screenSize = useScreenSize();
     const size = limitWidth(screenSize, width * PixelRatio.get());
     const { image, hasFailed } = useFramedImage({ path, crop: WHOLE_CROP, size });
 

@@ -29,7 +29,6 @@ const AlbumViewerScreen = () => {
         pictures.findIndex(({ id }) => id === pictureId)
     );
     const [pictureToSet, setPictureToSet] = useState(null);
-
     const [prefersWhole, setPrefersWhole] = useState(null);
 
     if (pictures.length === 0) {

@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import { fitContainer } from "react-native-zoom-toolkit";
 import { shallowEqual, useSelector } from "react-redux";
 
-import ClockOverlay from "@/components/Common/ClockOverlay";
-import DockOverlay from "@/components/Common/DockOverlay";
+import ScreenOverlay from "@/components/Common/ScreenOverlay";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useTargetScreen } from "@/hooks/useTargetScreen";
 import { selectCurrentPicture } from "@/state/selectors/rotation";
 import { SCREENS, SCREEN_NAMES } from "@/utils/screens";
@@ -25,7 +25,7 @@ const CurrentViewerScreen = () => {
     const initialScreen = useTargetScreen();
     const router = useRouter();
     const rotation = useSelector((state) => state.rotation);
-    const screenSize = useSelector((state) => state.session.screenSize);
+    const screenSize = useScreenSize();
     const pictures = useSelector(selectCurrentPictures, shallowEqual);
     const { getStarAction, getFrameAction, getRemoveAction, removeDialogProps } =
         usePictureActions();
@@ -49,9 +49,7 @@ const CurrentViewerScreen = () => {
             isZoomed={isZoomed}
             missingMessage="It comes back with the next change of wallpaper."
         >
-            {!isZoomed &&
-                !areControlsVisible &&
-                (screen === "lock" ? <ClockOverlay /> : <DockOverlay />)}
+            {!isZoomed && !areControlsVisible && <ScreenOverlay screen={screen} />}
         </PicturePage>
     );
 

@@ -6,9 +6,9 @@ import { SPACING } from "@/theme/tokens";
 const DEFAULT_MESSAGE =
     "Its copy is missing or damaged. Remove it from the album and add it again.";
 
-/** Takes the place of a picture whose file cannot be read. */
+/** Replaces an unreadable picture. Without `accessible`, its parent's label would hide it. */
 const MissingPicture = ({ message = DEFAULT_MESSAGE, style }) => (
-    <View style={[styles.container, style]}>
+    <View accessible style={[styles.container, style]}>
         <EmptyState
             icon="image-off-outline"
             title="This picture can’t be shown"

@@ -20,14 +20,11 @@ const PageStepper = ({ index, pageCount, onChange }) => {
                 disabled={index === 0}
                 onPress={() => onChange(index - 1)}
             />
-            <Text
-                aria-live="polite"
-                variant="labelSmall"
-                color="onPicture"
-                style={styles.text}
-            >
-                {`${formatNumber(index + 1)} of ${formatNumber(pageCount)}`}
-            </Text>
+            <View accessible aria-live="polite">
+                <Text variant="labelSmall" color="onPicture" style={styles.text}>
+                    {`${formatNumber(index + 1)} of ${formatNumber(pageCount)}`}
+                </Text>
+            </View>
             <IconButton
                 icon="chevron-right"
                 label="Next picture"

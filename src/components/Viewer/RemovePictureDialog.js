@@ -4,14 +4,14 @@ import ConfirmDialog from "@/components/Common/ConfirmDialog";
 import { useOperation } from "@/hooks/useOperation";
 import { removePictures } from "@/operations/pictures";
 import { showMessage } from "@/state/reducers/sessionReducer";
-import { selectAlbum } from "@/state/selectors/albums";
+import { selectAlbumNames } from "@/state/selectors/status";
 
 /** Asks before it removes `picture` from its album. */
 const RemovePictureDialog = ({ picture, onDismiss }) => {
     const dispatch = useDispatch();
     const runOperation = useOperation();
     const { id, albumId, origin } = picture;
-    const albumName = useSelector((state) => selectAlbum(state, albumId)?.name);
+    const albumName = useSelector((state) => selectAlbumNames(state)[albumId]);
 
     const removePicture = async () => {
         onDismiss();
@@ -26,8 +26,8 @@ const RemovePictureDialog = ({ picture, onDismiss }) => {
             title="Remove this picture?"
             message={
                 origin === "design"
-                    ? `It leaves ${albumName}, along with any edits you made to the design.`
-                    : `It leaves ${albumName}. The original photo stays on your phone.`
+                    ? `It will be removed from ${albumName}, along with any edits you made to the design.`
+                    : `It will be removed from ${albumName}. The original photo stays on your phone.`
             }
             confirmLabel="Remove"
             onConfirm={removePicture}

@@ -29,7 +29,7 @@ const ViewerControls = ({
                     <IconButton key={action.label} color="onPicture" {...action} />
                 ))}
             />
-            <View style={[styles.footer, { paddingBottom: bottom + SPACING.sm }]}>
+            <View style={styles.footer}>
                 <Scrim style={styles.scrim} />
                 {pageCount > 1 && (
                     <PageStepper
@@ -38,7 +38,7 @@ const ViewerControls = ({
                         onChange={onIndexChange}
                     />
                 )}
-                <View style={styles.actions}>
+                <View style={[styles.actions, { marginBottom: bottom + SPACING.sm }]}>
                     {actions.map((action, actionIndex) => (
                         // Keyed by index, so that focus stays on an action whose label changes.
                         <ViewerAction key={actionIndex} {...action} />
@@ -50,6 +50,7 @@ const ViewerControls = ({
 };
 
 const styles = StyleSheet.create({
+    // No padding, which Yoga would subtract from the scrim's percentage height.
     footer: {
         position: "absolute",
         left: 0,

@@ -9,11 +9,13 @@ import { RADII, SPACING, TOUCH_TARGET } from "@/theme/tokens";
 import ColorCodeDialog from "./ColorCodeDialog";
 
 const THUMB_SIZE = 28;
-const SHADES_WINDOW_SHARE = 0.14;
+const SHADES_WINDOW_FRACTION = 0.14;
 
 /** Edits one colour. Without `onRemove` the colour cannot be removed. */
 const ColorTool = ({ color, onChange, onRemove, onDone }) => {
-    const shadesHeight = Math.round(useWindowDimensions().height * SHADES_WINDOW_SHARE);
+    const shadesHeight = Math.round(
+        useWindowDimensions().height * SHADES_WINDOW_FRACTION
+    );
     const pickerRef = useRef(null);
     // The picker is uncontrolled: `color` lags behind a drag and would pull the thumb back.
     const [initialColor] = useState(color);
