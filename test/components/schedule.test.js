@@ -1,12 +1,15 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { hoursToMilliseconds } from "date-fns";
+import { range } from "es-toolkit";
 
 import { activateManualMode, saveMode } from "@/operations/modes";
 import { chooseSource, updateSettings } from "@/operations/schedule";
+import { addPictures } from "@/state/actions";
+import { selectAlbumPictures } from "@/state/selectors/pictures";
 import { selectModes, selectTimeRules } from "@/state/selectors/schedule";
 
 import { enterName, pressButton, pressControl } from "../support/controls";
-import { renderApp } from "../support/renderApp";
+import { flushUpdates, renderApp } from "../support/renderApp";
 import {
     addTestRule,
     configureScreen,
@@ -63,6 +66,15 @@ describe("current wallpapers", () => {
         expect(getWallpaperPath(app)).toBe(expectedPath);
     });
 
+    test.each(["חופשה (2026)", "رحلة الصيف"])(
+        "isolates the right-to-left name %s in a status line",
+        async (name) => {
+            await renderApp({ name, pictureCount: 2, initialUrl: "/schedule" });
+
+            expectText(`\u200e\u2068${name}\u2069, default album`);
+        }
+    );
+
     test("pauses both screens with one control while Lock mirrors Home", async () => {
         const app = await createTestStore({ pictureCount: 2 });
         await configureScreen(app, { mirrorHome: true }, "lock");
@@ -71,6 +83,41 @@ describe("current wallpapers", () => {
         await pressButton("Pause Home and Lock");
 
         expect(screen.getAllByText("Paused")).toHaveLength(2);
+    });
+});
+
+describe("a double tap", () => {
+    const tapTwice = async (label) => {
+        const control = screen.getByLabelText(label);
+        fireEvent.press(control);
+        fireEvent.press(control);
+        await flushUpdates();
+    };
+
+    test.each(["View Home wallpaper", /^Effects/, "Add time rule", /^Night, 22:00/])(
+        "on %s opens one screen",
+        async (label) => {
+            const app = await createDayAndNight();
+            await addTestRule(app, {
+                albumId: app.nightId,
+                start: "22:00",
+                end: "06:00"
+            });
+            await renderRoute(app, "/schedule");
+
+            await tapTwice(label);
+            await pressButton("Back");
+
+            expect(screen.getByLabelText("Next on Home")).toBeOnTheScreen();
+        }
+    );
+
+    test("on a time opens one picker", async () => {
+        const { services } = await renderApp({ initialUrl: "/rules/edit?target=home" });
+
+        await tapTwice("From 22:00");
+
+        expect(services.pickers.getCalls("pickTime")).toHaveLength(1);
     });
 });
 
@@ -96,6 +143,24 @@ describe("screen settings", () => {
         expect(getCurrentPicture(app, "lock").id).toBe(
             getPictureIds(app, app.nightId)[1]
         );
+    });
+
+    test("opens the picture chooser at the chosen picture", async () => {
+        const app = await createDayAndNight();
+        const albumId = await addTestAlbum(app, { name: "Large", pictureCount: 1 });
+        const [firstPicture] = selectAlbumPictures(app.store.getState(), albumId);
+        const pictures = range(2, 1001).map((number) => ({
+            ...firstPicture,
+            id: `picture${number}`
+        }));
+        app.store.dispatch(addPictures({ albumId, pictures, failedFiles: [] }));
+        await app.store.dispatch(
+            chooseSource({ screens: ["home"], pictureId: "picture900" })
+        );
+
+        await renderRoute(app, "/choose-picture?target=home");
+
+        expect(screen.getByLabelText("Picture 900 of 1,000")).toBeChecked();
     });
 
     test("says what wins when the chosen album does not", async () => {

@@ -155,6 +155,22 @@ test.each([
     expect(describeOverlap(overlap, context).message).toBe(expectedText);
 });
 
+test.each([
+    ["Night", "Let Night win"],
+    ["Summer holidays in Schleswig-Holstein 26", "Let the other rule win"]
+])("describeOverlap labels the action for the album %j as %j", (name, expectedLabel) => {
+    const overlap = {
+        winner: { albumId: "day" },
+        loser: { albumId: "night" },
+        periods: []
+    };
+    const albumNames = { day: "Day", night: name };
+
+    const { actionLabel } = describeOverlap(overlap, { ...context, albumNames });
+
+    expect(actionLabel).toBe(expectedLabel);
+});
+
 test("describeTimeline names albums, single pictures and gaps", () => {
     const segments = [
         { startMinute: 0, source: RULE_SOURCE },

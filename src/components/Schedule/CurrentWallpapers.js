@@ -5,8 +5,8 @@ import { SPACING, TOUCH_TARGET } from "@/theme/tokens";
 import { SCREENS, SCREEN_NAMES } from "@/utils/screens";
 
 import RotationControls from "./RotationControls";
+import ScreenPreview from "./ScreenPreview";
 import StatusLines from "./StatusLines";
-import WallpaperPreview from "./WallpaperPreview";
 
 /** Both screens side by side. While Lock mirrors Home they share one set of controls. */
 const CurrentWallpapers = ({ onChooseAlbum }) => {
@@ -18,7 +18,7 @@ const CurrentWallpapers = ({ onChooseAlbum }) => {
             <View style={styles.row}>
                 {SCREENS.map((screen) => (
                     <View key={screen} style={styles.column}>
-                        <WallpaperPreview
+                        <ScreenPreview
                             screen={screen}
                             onChooseAlbum={() =>
                                 onChooseAlbum(isMirrored ? "home" : screen)

@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -6,14 +5,10 @@ import Icon from "@/components/Common/Icon";
 import ScreenOverlay from "@/components/Common/ScreenOverlay";
 import Text from "@/components/Common/Text";
 import Touchable from "@/components/Common/Touchable";
-import { DARK_COLORS, LIGHT_COLORS, RADII, SPACING } from "@/theme/tokens";
+import { DARK_COLORS, RADII, SPACING } from "@/theme/tokens";
 import { SCREEN_NAMES } from "@/utils/screens";
 
-// It stands in for a wallpaper, so it is the same in both themes.
-const GRADIENT = {
-    colors: [DARK_COLORS.surface, DARK_COLORS.raisedSurface, LIGHT_COLORS.accent],
-    locations: [0, 0.55, 1]
-};
+import PlaceholderWallpaper from "./PlaceholderWallpaper";
 
 /** Fills the preview of a screen that Wallturn has not changed yet. */
 const EmptyPreview = ({ screen, onPress }) => {
@@ -22,7 +17,7 @@ const EmptyPreview = ({ screen, onPress }) => {
 
     return (
         <>
-            <LinearGradient {...GRADIENT} style={StyleSheet.absoluteFill} />
+            <PlaceholderWallpaper />
             <View style={[StyleSheet.absoluteFill, styles.overlay]}>
                 <ScreenOverlay screen={screen} />
             </View>

@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 
 import Banner from "@/components/Common/Banner";
 import { selectAlbum } from "@/state/selectors/albums";
+import { isolateText } from "@/utils/isolateText";
 import { SCREEN_NAMES } from "@/utils/screens";
 
 import { useScreenStatus } from "./useScreenStatus";
@@ -20,9 +21,9 @@ const NoSourceBanner = ({ screen, onChooseAlbum }) => {
     return defaultAlbum ? (
         <Banner
             title={title}
-            message={`${defaultAlbum.name} has no pictures, so the wallpaper stays as it is.`}
+            message={`${isolateText(defaultAlbum.name)} has no pictures, so the wallpaper stays as it is.`}
             actionLabel="Open album"
-            onAction={() => router.push(`/albums/${defaultAlbum.id}`)}
+            onAction={() => router.navigate(`/albums/${defaultAlbum.id}`)}
         />
     ) : (
         <Banner

@@ -21,7 +21,7 @@ const Overview = ({ selectedScreen, onSelectScreen }) => {
     const askForAlbum = (screen) => {
         onSelectScreen(screen);
         if (hasAlbums) setIsChoosing(true);
-        else router.push("/albums/new");
+        else router.navigate("/albums/new");
     };
 
     const chooseAlbum = (albumId) => {

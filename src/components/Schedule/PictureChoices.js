@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -9,20 +10,26 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useColumnCount } from "@/hooks/useColumnCount";
 import { selectAlbumPictures } from "@/state/selectors/pictures";
 import { RADII, SPACING } from "@/theme/tokens";
+import { formatNumber } from "@/utils/format";
 
 const MIN_COLUMN_WIDTH = 130;
+// A chosen picture within these rows is in view without scrolling.
+const VISIBLE_ROW_COUNT = 2;
 
 /** A grid of an album's pictures, of which one can be chosen. */
 const PictureChoices = ({ albumId, selectedId, onSelect }) => {
     const pictures = useSelector((state) => selectAlbumPictures(state, albumId));
     const columnCount = useColumnCount(MIN_COLUMN_WIDTH, 3);
     const paddingBottom = useBottomInset() + SPACING.lg;
+    const [initialIndex] = useState(() =>
+        pictures.findIndex(({ id }) => id === selectedId)
+    );
 
     const renderItem = ({ item: picture, index }) => (
         <View style={styles.cell}>
             <Touchable
                 role="radio"
-                label={`Picture ${index + 1} of ${pictures.length}`}
+                label={`Picture ${formatNumber(index + 1)} of ${formatNumber(pictures.length)}`}
                 aria-checked={picture.id === selectedId}
                 onPress={() => onSelect(picture.id)}
                 style={styles.tile}
@@ -38,6 +45,9 @@ const PictureChoices = ({ albumId, selectedId, onSelect }) => {
     return (
         <FlashList
             data={pictures}
+            initialScrollIndex={
+                initialIndex >= VISIBLE_ROW_COUNT * columnCount ? initialIndex : undefined
+            }
             numColumns={columnCount}
             keyExtractor={({ id }) => id}
             renderItem={renderItem}

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import { useRouter } from "expo-router";
 import { useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -22,11 +23,16 @@ const PictureChooser = ({ screen }) => {
     const goBack = useGoBack();
     const chooseScreenSource = useChooseSource(screen);
     const filledAlbumIds = useSelector(selectFilledAlbumIds);
-    const albums = useSelector(selectAlbums).filter(({ id }) => filledAlbumIds.has(id));
+    const allAlbums = useSelector(selectAlbums);
     const chosenPicture = useSelector((state) =>
         selectPicture(state, state.screens[screen].singlePictureId)
     );
-    const [selectedAlbumId, setSelectedAlbumId] = useState(chosenPicture?.albumId);
+    // The album of the chosen picture comes first, where its chip is in view.
+    const albums = partition(
+        allAlbums.filter(({ id }) => filledAlbumIds.has(id)),
+        ({ id }) => id === chosenPicture?.albumId
+    ).flat();
+    const [selectedAlbumId, setSelectedAlbumId] = useState(albums[0]?.id);
     const isClosingRef = useRef(false);
     const albumId = selectedAlbumId ?? albums[0]?.id;
 

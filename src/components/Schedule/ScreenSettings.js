@@ -43,7 +43,7 @@ const ScreenSettings = ({ screen }) => {
                     icon="tune-variant"
                     title="Effects"
                     subtitle={describeEffects(config)}
-                    onPress={() => router.push(`/effects?target=${screen}`)}
+                    onPress={() => router.navigate(`/effects?target=${screen}`)}
                 />
             </RowGroup>
             {config.mirrorHome ? (

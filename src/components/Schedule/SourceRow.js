@@ -27,7 +27,7 @@ const SourceRow = ({ config }) => {
     };
 
     const changeSource = (value) => {
-        if (value === SINGLE_PICTURE) router.push(`/choose-picture?target=${screen}`);
+        if (value === SINGLE_PICTURE) router.navigate(`/choose-picture?target=${screen}`);
         else chooseScreenSource({ albumId: value });
     };
 

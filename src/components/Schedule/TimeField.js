@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 
 import Text from "@/components/Common/Text";
 import Touchable from "@/components/Common/Touchable";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useOperation } from "@/hooks/useOperation";
 import { useServices } from "@/hooks/useServices";
 import { useTimeFormat } from "@/hooks/useTimeFormat";
@@ -15,10 +16,10 @@ const TimeField = ({ label, value, onChange }) => {
     const runOperation = useOperation();
     const { pickers } = useServices();
 
-    const pickTime = async () => {
+    const [pickTime] = useExclusiveAction(async () => {
         const { value: time } = await runOperation(() => pickers.pickTime(value));
         if (time) onChange(time);
-    };
+    });
 
     return (
         <Touchable

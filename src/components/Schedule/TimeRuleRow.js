@@ -17,7 +17,7 @@ const TimeRuleRow = ({ rule, isWinning, moveButtons, context }) => {
     );
     const title = context.albumNames[rule.albumId];
     const subtitle = describeRule(rule, context) + (isFilled ? "" : " · Album is empty");
-    const openEditor = () => router.push(`/rules/edit?ruleId=${rule.id}`);
+    const openEditor = () => router.navigate(`/rules/edit?ruleId=${rule.id}`);
 
     return (
         <ListRow

@@ -6,23 +6,24 @@ import PriorityList from "@/components/Common/PriorityList";
 import SectionHeader from "@/components/Common/SectionHeader";
 import { useOperation } from "@/hooks/useOperation";
 import { moveTimeRule } from "@/operations/timeRules";
-import { selectTimeRules } from "@/state/selectors/schedule";
+import { selectSource, selectTimeRules } from "@/state/selectors/schedule";
 import { SCREEN_NAMES } from "@/utils/screens";
 
 import DayTimeline from "./DayTimeline";
 import OverlapWarnings from "./OverlapWarnings";
 import TimeRuleRow from "./TimeRuleRow";
-import { useScreenStatus } from "./useScreenStatus";
 import { useTextContext } from "./useTextContext";
 
 const TimeRuleSection = ({ screen }) => {
     const router = useRouter();
     const runOperation = useOperation();
     const context = useTextContext();
-    const { source } = useScreenStatus(screen);
+    const winningRuleId = useSelector(
+        (state) => selectSource(state, screen, context.now)?.rule?.id
+    );
     const rules = useSelector((state) => selectTimeRules(state, screen));
 
-    const addRule = () => router.push(`/rules/edit?target=${screen}`);
+    const addRule = () => router.navigate(`/rules/edit?target=${screen}`);
     const moveRule = (rule, offset) =>
         runOperation(moveTimeRule({ ruleId: rule.id, offset }));
 
@@ -56,7 +57,7 @@ const TimeRuleSection = ({ screen }) => {
                 renderRow={(rule, moveButtons) => (
                     <TimeRuleRow
                         rule={rule}
-                        isWinning={source?.rule?.id === rule.id}
+                        isWinning={rule.id === winningRuleId}
                         moveButtons={moveButtons}
                         context={context}
                     />

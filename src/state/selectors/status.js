@@ -3,6 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { canTriggerChange } from "@/rotation/dueTimes";
 import { getForwardPictureIds } from "@/rotation/history";
 import { getModeAlbumId, isModeActive } from "@/rotation/modes";
+import { isolateText } from "@/utils/isolateText";
 import { SCREENS } from "@/utils/screens";
 
 import { selectAlbums } from "./albums";
@@ -17,8 +18,9 @@ import {
 
 // The facts that the screens put into words.
 
+/** Returns the names by album id, ready for use inside a sentence. */
 export const selectAlbumNames = createSelector([selectAlbums], (albums) =>
-    Object.fromEntries(albums.map(({ id, name }) => [id, name]))
+    Object.fromEntries(albums.map(({ id, name }) => [id, isolateText(name)]))
 );
 
 /**

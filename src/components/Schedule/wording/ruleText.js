@@ -8,6 +8,9 @@ import { formatList } from "@/utils/format";
 
 export const MIDNIGHT = "00:00";
 
+// A button has one line, which must fit 320 dp at the largest font scale.
+const MAX_BUTTON_NAME_LENGTH = 14;
+
 export const WEEKDAY_NAMES = [
     "Monday",
     "Tuesday",
@@ -76,7 +79,7 @@ export const describeOverlap = ({ winner, loser, periods }, context) => {
     );
     return {
         message: `${winnerName} and ${loserName} overlap ${periodText}. ${winnerName} wins.`,
-        actionLabel: `Let ${loserName} win`
+        actionLabel: `Let ${loserName.length > MAX_BUTTON_NAME_LENGTH ? "the other rule" : loserName} win`
     };
 };
 

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import ScreenOverlay from "@/components/Common/ScreenOverlay";
 import Touchable from "@/components/Common/Touchable";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { useServices } from "@/hooks/useServices";
 import { RADII } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
@@ -13,19 +14,19 @@ import CrossfadeImage from "./CrossfadeImage";
 import EmptyPreview from "./EmptyPreview";
 
 // Leaves room for the status lines and controls on a short window.
-const MAX_WINDOW_SHARE = 0.45;
+const MAX_WINDOW_FRACTION = 0.45;
 const MIN_HEIGHT = 260;
 
 /** A miniature of one screen, with the rendered file that was last set on it. */
-const WallpaperPreview = ({ screen, onChooseAlbum }) => {
+const ScreenPreview = ({ screen, onChooseAlbum }) => {
     const colors = useColors();
     const router = useRouter();
     const { files } = useServices();
-    const { width, height } = useSelector((state) => state.session.screenSize);
+    const { width, height } = useScreenSize();
     const path = useSelector((state) => state.rotation[screen].renderedPath);
     const maxHeight = Math.max(
         MIN_HEIGHT,
-        useWindowDimensions().height * MAX_WINDOW_SHARE
+        useWindowDimensions().height * MAX_WINDOW_FRACTION
     );
     const aspectRatio = width / height;
     const frameStyle = { aspectRatio, backgroundColor: colors.surface };
@@ -41,7 +42,7 @@ const WallpaperPreview = ({ screen, onChooseAlbum }) => {
                         <Touchable
                             label={`View ${SCREEN_NAMES[screen]} wallpaper`}
                             onPress={() =>
-                                router.push(`/viewer/current?target=${screen}`)
+                                router.navigate(`/viewer/current?target=${screen}`)
                             }
                             style={StyleSheet.absoluteFill}
                         />
@@ -59,4 +60,4 @@ const styles = StyleSheet.create({
     frame: { width: "100%", borderRadius: RADII.card, overflow: "hidden" }
 });
 
-export default WallpaperPreview;
+export default ScreenPreview;
