@@ -21,7 +21,7 @@ export const createBrowserServices = ({
                 await createSamplePhotos({ count: 4 })
             );
         }
-        return systemDialogs.directory();
+        return systemDialogs.pickDirectory();
     };
 
     const services = createStandIns({
@@ -30,7 +30,7 @@ export const createBrowserServices = ({
         seed: Date.now(),
         screenSize,
         decodeImage,
-        dialogs: { ...systemDialogs, directory: chooseDirectory },
+        dialogs: { ...systemDialogs, pickDirectory: chooseDirectory },
         getDisplayUri: (_uri, entry) =>
             entry ? getObjectUrl(entry.bytes) : MISSING_FILE_URL,
         onExport: downloadFile

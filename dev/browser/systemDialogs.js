@@ -37,15 +37,15 @@ const chooseTime = async (time) => {
 
 /** What the preview shows in place of Android's own screens. */
 export const systemDialogs = {
-    photos: choosePhotos,
-    backupFile: async () => (await chooseFiles({ accept: ".zip" }))[0],
-    directory: chooseDirectory,
-    time: chooseTime,
-    liveWallpaper: async () =>
+    pickPhotos: choosePhotos,
+    pickBackupFile: async () => (await chooseFiles({ accept: ".zip" }))[0],
+    pickDirectory: chooseDirectory,
+    pickTime: chooseTime,
+    confirmLiveWallpaper: async () =>
         Boolean(
             await showDialog("Set wallpaper", "<p>Use Wallturn's live wallpaper?</p>")
         ),
-    systemSettings: (pageName) => {
+    openSystemSettings: (pageName) => {
         showDialog("Android settings", `<p>The phone opens its "${pageName}" page.</p>`);
     }
 };

@@ -26,7 +26,7 @@ body > div[style*="safe-area-inset-top"] {
     top: 0;
     left: 24px;
     font:
-        500 13px / var(--status-bar-height) Roboto,
+        13px / var(--status-bar-height) Roboto_500Medium,
         system-ui,
         sans-serif;
 }

@@ -18,7 +18,8 @@ export const openTables = async () => {
         });
 
     const queueWrite = (write) => {
-        if (pendingWrites.push(write) === 1) {
+        pendingWrites.push(write);
+        if (pendingWrites.length === 1) {
             lastTransaction = commitWrites();
         }
     };

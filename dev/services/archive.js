@@ -4,7 +4,7 @@ import { monitorCalls } from "./callMonitor";
 
 /** Stands in for react-native-zip-archive, and reads and writes real zip files. */
 export const createArchive = ({ disk, files }) => {
-    const readArchive = (zipPath) => disk.read(files.resolvePath(zipPath));
+    const readArchive = (zipPath) => disk.readFile(files.resolvePath(zipPath));
 
     const zip = (sourcePaths, targetPath, onProgress) => {
         const entries = {};
@@ -19,11 +19,11 @@ export const createArchive = ({ disk, files }) => {
                 ? sourceUri.lastIndexOf("/") + 1
                 : sourceUri.length + 1;
             for (const uri of fileUris) {
-                entries[uri.slice(parentLength)] = disk.read(uri);
+                entries[uri.slice(parentLength)] = disk.readFile(uri);
             }
             onProgress?.((sourceIndex + 1) / sourcePaths.length);
         });
-        disk.write(files.resolvePath(targetPath), zipSync(entries, { level: 0 }));
+        disk.writeFile(files.resolvePath(targetPath), zipSync(entries, { level: 0 }));
     };
 
     const extractFiles = (entries, targetDirectory, onProgress) =>
@@ -33,7 +33,7 @@ export const createArchive = ({ disk, files }) => {
                 throw new Error(`Entry leaves targetDirectory: name=${name}`);
             }
             if (!path.endsWith("/")) {
-                disk.write(files.resolvePath(`${targetDirectory}/${path}`), bytes);
+                disk.writeFile(files.resolvePath(`${targetDirectory}/${path}`), bytes);
             }
             onProgress?.((entryIndex + 1) / length);
         });

@@ -6,8 +6,8 @@ const summarizeArgument = (value) =>
 
 /**
  * Wraps the asynchronous functions of a stand-in, so that their calls are recorded and
- * can be paused or made to reject. `defaultName` is the function that the controls address when
- * they are given no name.
+ * can be paused or made to reject. `defaultName` is the function that the controls
+ * address when they are given no name.
  */
 export const monitorCalls = (functions, defaultName) => {
     const calls = mapValues(functions, () => []);
@@ -19,8 +19,11 @@ export const monitorCalls = (functions, defaultName) => {
         (implementation, name) =>
             async (...args) => {
                 calls[name].push(args.map(summarizeArgument));
-                if (pause?.name === name && pause.remainingCount-- <= 0) {
-                    await new Promise((resume) => pause.waitingCalls.push(resume));
+                if (pause?.name === name) {
+                    pause.remainingCount -= 1;
+                    if (pause.remainingCount < 0) {
+                        await new Promise((resume) => pause.waitingCalls.push(resume));
+                    }
                 }
                 if (queuedErrors[name].length > 0) {
                     throw queuedErrors[name].shift();
@@ -36,6 +39,10 @@ export const monitorCalls = (functions, defaultName) => {
         clearCalls: () => Object.values(calls).forEach((list) => list.splice(0)),
         rejectNextCall: (error, name = defaultName) => {
             queuedErrors[name].push(error);
+        },
+        hasQueuedError: (name = defaultName) => queuedErrors[name].length > 0,
+        clearQueuedErrors: (name = defaultName) => {
+            queuedErrors[name] = [];
         },
         /** Lets `allowedCount` more calls through; later ones wait for `resumeCalls`. */
         pauseCalls: (name = defaultName, allowedCount = 0) => {

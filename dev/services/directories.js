@@ -12,7 +12,7 @@ export const createDirectories = ({ disk, grants }) => {
             throw Object.assign(error, { code: "ERR_ACCESS_LOST" });
         }
         const parentUri = directoryId ?? folderUri;
-        return disk.list(parentUri).map(({ name, isDirectory }) => {
+        return disk.listDirectory(parentUri).map(({ name, isDirectory }) => {
             const uri = `${parentUri}/${name}`;
             const entry = disk.getEntry(uri);
             const size = entry?.bytes.length ?? 0;
@@ -29,7 +29,7 @@ export const createDirectories = ({ disk, grants }) => {
     const addFiles = (directoryName, newFiles) => {
         const { uri } = getDirectory(directoryName);
         for (const { name, bytes, modifiedAt } of newFiles) {
-            disk.write(`${uri}/${name}`, bytes, modifiedAt);
+            disk.writeFile(`${uri}/${name}`, bytes, modifiedAt);
         }
     };
 
@@ -44,7 +44,7 @@ export const createDirectories = ({ disk, grants }) => {
         const { uri } = getDirectory(directoryName);
         return disk.findFiles(uri).map((fileUri) => ({
             name: fileUri.slice(uri.length + 1),
-            bytes: disk.read(fileUri)
+            bytes: disk.readFile(fileUri)
         }));
     };
 
@@ -53,7 +53,7 @@ export const createDirectories = ({ disk, grants }) => {
         addFiles,
         getFiles,
         removeFile: (directoryName, name) =>
-            disk.remove(`${getDirectory(directoryName).uri}/${name}`),
+            disk.removeFiles(`${getDirectory(directoryName).uri}/${name}`),
         grantAccess,
         revokeAccess: (directoryName) => release(getDirectory(directoryName).uri),
         hasAccess: (directoryName) => grants.has(getDirectory(directoryName).uri)

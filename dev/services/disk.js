@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit";
 
 import { createDirectoryIndex } from "./directoryIndex";
 
-const CAPACITY_BYTES = 64 * 1024 ** 3;
+export const CAPACITY_BYTES = 64 * 1024 ** 3;
 
 /**
  * The simulated phone's file system, which holds the app's files and the user's.
@@ -31,7 +31,7 @@ export const createDisk = ({ entries, clock }) => {
 
     const getEntry = (uri) => entries.get(uri) ?? null;
 
-    const read = (uri) => {
+    const readFile = (uri) => {
         if (!entries.has(uri)) {
             throw new Error(`ENOENT: no such file: uri=${uri}`);
         }
@@ -39,7 +39,7 @@ export const createDisk = ({ entries, clock }) => {
     };
 
     /** On a full disk, leaves the bytes that fitted and throws, as a real write does. */
-    const write = (uri, bytes, modifiedAt = clock.now()) => {
+    const writeFile = (uri, bytes, modifiedAt = clock.now()) => {
         freeBytes += getEntry(uri)?.bytes.length ?? 0;
         const writtenBytes = bytes.slice(0, freeBytes);
         setEntry(uri, { bytes: writtenBytes, modifiedAt });
@@ -49,14 +49,14 @@ export const createDisk = ({ entries, clock }) => {
         }
     };
 
-    const remove = (uri) => {
+    const removeFiles = (uri) => {
         for (const fileUri of findFiles(uri)) {
-            freeBytes += read(fileUri).length;
+            freeBytes += readFile(fileUri).length;
             deleteEntry(fileUri);
         }
     };
 
-    const move = (sourceUri, targetUri) => {
+    const moveFiles = (sourceUri, targetUri) => {
         const fileUris = findFiles(sourceUri);
         if (fileUris.length === 0) {
             throw new Error(`ENOENT: no such file or directory: uri=${sourceUri}`);
@@ -71,7 +71,7 @@ export const createDisk = ({ entries, clock }) => {
     };
 
     /** Returns the direct children of a directory as `{ name, isDirectory }`. */
-    const list = (directoryUri) =>
+    const listDirectory = (directoryUri) =>
         index.getChildUris(directoryUri).map((uri) => ({
             name: uri.slice(uri.lastIndexOf("/") + 1),
             isDirectory: !entries.has(uri)
@@ -80,11 +80,11 @@ export const createDisk = ({ entries, clock }) => {
     return {
         findFiles,
         getEntry,
-        read,
-        write,
-        remove,
-        move,
-        list,
+        readFile,
+        writeFile,
+        removeFiles,
+        moveFiles,
+        listDirectory,
         getFreeBytes: () => freeBytes,
         setFreeBytes: (byteCount) => {
             freeBytes = byteCount;

@@ -17,30 +17,31 @@ export const createFiles = ({ disk, documentUri, getDisplayUri, onExport }) => {
         }
         return documentUri + path;
     };
-    const read = (path) => disk.read(resolvePath(path));
+    const readFile = (path) => disk.readFile(resolvePath(path));
     const findFiles = (path) => disk.findFiles(resolvePath(path));
 
     const functions = {
-        readBytes: (path) => read(path).slice(),
-        writeBytes: (path, bytes) => disk.write(resolvePath(path), bytes),
-        readText: (path) => textDecoder.decode(read(path)),
+        readBytes: (path) => readFile(path).slice(),
+        writeBytes: (path, bytes) => disk.writeFile(resolvePath(path), bytes),
+        readText: (path) => textDecoder.decode(readFile(path)),
         writeText: (path, text) =>
-            disk.write(resolvePath(path), new TextEncoder().encode(text)),
+            disk.writeFile(resolvePath(path), new TextEncoder().encode(text)),
         exists: (path) => findFiles(path).length > 0,
-        list: (path) => disk.list(resolvePath(path)),
-        getSize: (path) => sumBy(findFiles(path), (uri) => disk.read(uri).length),
-        move: (source, target) => disk.move(resolvePath(source), resolvePath(target)),
-        remove: (path) => disk.remove(resolvePath(path)),
+        list: (path) => disk.listDirectory(resolvePath(path)),
+        getSize: (path) => sumBy(findFiles(path), (uri) => disk.readFile(uri).length),
+        move: (source, target) =>
+            disk.moveFiles(resolvePath(source), resolvePath(target)),
+        remove: (path) => disk.removeFiles(resolvePath(path)),
         getFreeBytes: disk.getFreeBytes,
-        getChecksum: (uri) => SparkMD5.ArrayBuffer.hash(disk.read(uri)),
-        copyFromUri: (uri, path) => disk.write(resolvePath(path), disk.read(uri)),
+        getChecksum: (uri) => SparkMD5.ArrayBuffer.hash(disk.readFile(uri)),
+        copyFromUri: (uri, path) => disk.writeFile(resolvePath(path), disk.readFile(uri)),
         copyToDirectory: (path, directoryUri, fileName) => {
             // The native module deletes a partial copy.
-            if (read(path).length > disk.getFreeBytes()) {
+            if (readFile(path).length > disk.getFreeBytes()) {
                 throw new Error(`ENOSPC: no space left on device: fileName=${fileName}`);
             }
-            disk.write(`${directoryUri}/${fileName}`, read(path));
-            onExport({ name: fileName, bytes: read(path) });
+            disk.writeFile(`${directoryUri}/${fileName}`, readFile(path));
+            onExport({ name: fileName, bytes: readFile(path) });
         }
     };
 

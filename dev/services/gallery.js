@@ -11,8 +11,8 @@ export const createGallery = ({ disk, files }) => {
             return permission;
         }
         const imageNumber = disk.findFiles(GALLERY_URI).length + 1;
-        const bytes = disk.read(files.resolvePath(path));
-        disk.write(`${GALLERY_URI}/${imageNumber}.png`, bytes);
+        const bytes = disk.readFile(files.resolvePath(path));
+        disk.writeFile(`${GALLERY_URI}/${imageNumber}.png`, bytes);
         return "saved";
     };
 
@@ -20,7 +20,9 @@ export const createGallery = ({ disk, files }) => {
         ...monitorCalls({ savePng }, "savePng"),
         /** Returns the saved images as `{ uri, bytes }`. */
         getImages: () =>
-            disk.findFiles(GALLERY_URI).map((uri) => ({ uri, bytes: disk.read(uri) })),
+            disk
+                .findFiles(GALLERY_URI)
+                .map((uri) => ({ uri, bytes: disk.readFile(uri) })),
         getPermission: () => permission,
         /** Takes "granted", "denied" or "blocked". */
         setPermission: (newPermission) => {

@@ -8,7 +8,7 @@ export const createImages = ({ disk, files, decodeImage }) => {
     let openImageCount = 0;
 
     const decode = async (uri, { maxWidth, maxHeight }) => {
-        const image = await decodeImage(disk.read(uri));
+        const image = await decodeImage(disk.readFile(uri));
         const scale = Math.min(1, maxWidth / image.width, maxHeight / image.height);
         const decodedSize = {
             width: Math.max(1, Math.round(image.width * scale)),
@@ -19,7 +19,7 @@ export const createImages = ({ disk, files, decodeImage }) => {
         return {
             ...decodedSize,
             save: async (path, { format, size = decodedSize }) => {
-                disk.write(files.resolvePath(path), await image.encode(format, size));
+                disk.writeFile(files.resolvePath(path), await image.encode(format, size));
             },
             release: () => {
                 openImageCount -= 1;

@@ -47,7 +47,7 @@ export const createStandIns = ({
 
     /** Does what Android's "Clear storage" does. The app must be started again. */
     const clearData = () => {
-        disk.remove(documentUri);
+        disk.removeFiles(documentUri);
         rows.clear();
         grants.clear();
         wallpaper.setDeviceState({

@@ -5,13 +5,18 @@ import { monitorCalls } from "./callMonitor";
  * `dialogs`, whose functions return null for Cancel.
  */
 export const createPickers = ({ disk, directories, dialogs, getDisplayUri }) => {
-    const queuedResults = { photos: [], directory: [], backupFile: [], time: [] };
+    const queuedResults = {
+        pickPhotos: [],
+        pickDirectory: [],
+        pickBackupFile: [],
+        pickTime: []
+    };
     const cachedUris = new Set();
     let pendingPhotos = [];
     let fileCount = 0;
 
-    const getResult = (kind, ...args) =>
-        queuedResults[kind].shift() ?? dialogs[kind]?.(...args) ?? null;
+    const getResult = (pickerName, ...args) =>
+        queuedResults[pickerName].shift() ?? dialogs[pickerName]?.(...args) ?? null;
 
     // The app shows a picked photo straight from its URI, so the preview needs its own.
     const storeFile = (parentUri, { name, bytes }) => {
@@ -19,7 +24,7 @@ export const createPickers = ({ disk, directories, dialogs, getDisplayUri }) => 
         const uri = getDisplayUri(`${parentUri}${fileCount}/${name}`, {
             bytes: bytes.slice()
         });
-        disk.write(uri, bytes);
+        disk.writeFile(uri, bytes);
         return { uri, name };
     };
 
@@ -31,18 +36,18 @@ export const createPickers = ({ disk, directories, dialogs, getDisplayUri }) => 
     };
 
     const functions = {
-        pickPhotos: async () => cachePhotos((await getResult("photos")) ?? []),
+        pickPhotos: async () => cachePhotos((await getResult("pickPhotos")) ?? []),
         getPendingPhotos: () => pendingPhotos.splice(0),
         releasePhotos: (photos) =>
             photos
                 .filter(({ uri }) => cachedUris.delete(uri))
-                .forEach(({ uri }) => disk.remove(uri)),
+                .forEach(({ uri }) => disk.removeFiles(uri)),
         pickDirectory: async () => {
-            const directoryName = await getResult("directory");
+            const directoryName = await getResult("pickDirectory");
             return directoryName && directories.grantAccess(directoryName);
         },
         pickBackupFile: async () => {
-            const file = await getResult("backupFile");
+            const file = await getResult("pickBackupFile");
             return (
                 file && {
                     ...storeFile("content://downloads/", file),
@@ -50,17 +55,18 @@ export const createPickers = ({ disk, directories, dialogs, getDisplayUri }) => 
                 }
             );
         },
-        pickTime: (initialTime) => getResult("time", initialTime)
+        pickTime: (initialTime) => getResult("pickTime", initialTime)
     };
 
     return {
         ...monitorCalls(functions, "pickPhotos"),
         cachePhotos,
         getCachedPhotoCount: () => cachedUris.size,
-        queuePhotos: (photos) => queuedResults.photos.push(photos),
-        queueDirectory: (directoryName) => queuedResults.directory.push(directoryName),
-        queueBackupFile: (file) => queuedResults.backupFile.push(file),
-        queueTime: (time) => queuedResults.time.push(time),
+        queuePhotos: (photos) => queuedResults.pickPhotos.push(photos),
+        queueDirectory: (directoryName) =>
+            queuedResults.pickDirectory.push(directoryName),
+        queueBackupFile: (file) => queuedResults.pickBackupFile.push(file),
+        queueTime: (time) => queuedResults.pickTime.push(time),
         setPendingPhotos: (photos) => {
             pendingPhotos = cachePhotos(photos);
         }

@@ -7,7 +7,7 @@ export const createSharing = ({ disk, files, pickers, onExport }) => {
     let incomingPhotos = [];
 
     const shareFile = (path) => {
-        const bytes = disk.read(files.resolvePath(path));
+        const bytes = disk.readFile(files.resolvePath(path));
         const file = { name: path.split("/").at(-1), bytes };
         sharedFiles.push(file);
         onExport(file);

@@ -36,19 +36,19 @@ export const createWallpaper = ({ disk, files, clock, device, screenSize, dialog
         if (!SCREENS.includes(screen)) {
             throw new RangeError(`screen must be home or lock, got ${screen}`);
         }
-        const bytes = disk.read(files.resolvePath(path));
+        const bytes = disk.readFile(files.resolvePath(path));
         setDeviceState({ [screen]: { path, bytes, crossfade } });
     };
 
     const requestLiveWallpaper = async () => {
-        const isConfirmed = (await dialogs.liveWallpaper?.()) ?? true;
+        const isConfirmed = (await dialogs.confirmLiveWallpaper?.()) ?? true;
         const { crossfadeStatus } = getDeviceState();
-        const activate = (status) =>
+        const getNewStatus = (status) =>
             isConfirmed && status === "needsSetup" ? "active" : status;
         setDeviceState({
             crossfadeStatus: {
-                home: activate(crossfadeStatus.home),
-                lock: activate(crossfadeStatus.lock)
+                home: getNewStatus(crossfadeStatus.home),
+                lock: getNewStatus(crossfadeStatus.lock)
             }
         });
     };
@@ -72,8 +72,8 @@ export const createWallpaper = ({ disk, files, clock, device, screenSize, dialog
         updateWidget: (widget) => setDeviceState({ widget }),
         getCrossfadeStatus: () => getDeviceState().crossfadeStatus,
         requestLiveWallpaper,
-        openBatterySettings: () => dialogs.systemSettings?.("Battery"),
-        openAppSettings: () => dialogs.systemSettings?.("App info")
+        openBatterySettings: () => dialogs.openSystemSettings?.("Battery"),
+        openAppSettings: () => dialogs.openSystemSettings?.("App info")
     };
 
     return {

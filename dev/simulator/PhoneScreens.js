@@ -12,6 +12,11 @@ const PhoneScreens = ({ preview, device, time }) => {
         <div className="screens">
             <ScreenFigure title="Home screen" wallpaper={device.home}>
                 <div className="widget">
+                    <p>
+                        {widget?.title ?? "Wallturn"}
+                        <small>{widget?.subtitle}</small>
+                    </p>
+
                     <button
                         aria-label="Widget: Previous"
                         disabled={!widget?.hasPrevious}
@@ -19,10 +24,6 @@ const PhoneScreens = ({ preview, device, time }) => {
                     >
                         ‹
                     </button>
-                    <p>
-                        {widget?.title ?? "Wallturn"}
-                        <small>{widget?.subtitle}</small>
-                    </p>
                     <button
                         aria-label="Widget: Next"
                         onClick={() => wallpaper.fireTrigger("next")}

@@ -13,6 +13,7 @@ const ScreenFigure = ({ title, wallpaper, children }) => (
             }}
         >
             {children}
+            {!wallpaper && <p className="placeholder">No wallpaper yet</p>}
         </div>
     </section>
 );

@@ -1,3 +1,6 @@
+import { Roboto_400Regular } from "@expo-google-fonts/roboto/400Regular";
+import { Roboto_500Medium } from "@expo-google-fonts/roboto/500Medium";
+import { useFonts } from "expo-font";
 import { useRef } from "react";
 
 import { usePolledValue } from "../usePolledValue";
@@ -10,8 +13,9 @@ const APP_URL = window.location.href;
 
 /** The app in a phone-sized frame, beside the rest of the simulated phone. */
 const Simulator = () => {
+    useFonts({ Roboto_400Regular, Roboto_500Medium });
     const frameRef = useRef(null);
-    const phone = usePolledValue(() => {
+    const snapshot = usePolledValue(() => {
         const preview = frameRef.current?.contentWindow.preview;
         return (
             preview && {
@@ -23,7 +27,7 @@ const Simulator = () => {
     });
 
     const restartApp = async () => {
-        await phone.preview.flushWrites();
+        await snapshot.preview.flushWrites();
         frameRef.current.contentWindow.location.replace("/");
     };
 
@@ -35,15 +39,26 @@ const Simulator = () => {
                     title="Wallturn"
                     src={APP_URL}
                     // A frame takes its prefers-color-scheme from this property.
-                    style={{ colorScheme: phone?.device.isDarkTheme ? "dark" : "light" }}
+                    style={{
+                        colorScheme: snapshot?.device.isDarkTheme ? "dark" : "light"
+                    }}
                 />
             </div>
-            {phone && (
-                <main>
-                    <PhoneScreens {...phone} />
-                    <ControlPanel {...phone} restartApp={restartApp} />
-                </main>
-            )}
+            <main>
+                <header>
+                    <h1>Phone simulator</h1>
+                    <p>
+                        Load the sample albums, then lock the phone to see the wallpapers
+                        change.
+                    </p>
+                </header>
+                {snapshot && (
+                    <>
+                        <PhoneScreens {...snapshot} />
+                        <ControlPanel {...snapshot} restartApp={restartApp} />
+                    </>
+                )}
+            </main>
         </div>
     );
 };

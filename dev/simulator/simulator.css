@@ -8,7 +8,7 @@
     background: #0b0e13;
     color: #f2f4f8;
     font:
-        13px Roboto,
+        13px Roboto_400Regular,
         system-ui,
         sans-serif;
 
@@ -28,16 +28,33 @@
     }
 
     main {
-        flex: 0 1 640px;
-        max-height: 100%;
+        flex: 0 1 700px;
+        height: min(915px, 100%);
         overflow: auto;
+    }
+
+    header {
+        margin: 8px 0 20px;
+        color: #a6b0c0;
+        font-size: 14px;
+    }
+
+    h1 {
+        margin: 0 0 4px;
+        color: #f2f4f8;
+        font:
+            22px Roboto_500Medium,
+            system-ui,
+            sans-serif;
     }
 
     h2 {
         margin: 0 0 8px;
         color: #a6b0c0;
-        font-size: 12px;
-        font-weight: 500;
+        font:
+            13px Roboto_500Medium,
+            system-ui,
+            sans-serif;
     }
 
     p {
@@ -46,7 +63,7 @@
 
     small {
         display: block;
-        font-size: 10px;
+        font-size: 12px;
     }
 
     button {
@@ -59,7 +76,7 @@
         cursor: pointer;
 
         &:hover {
-            filter: brightness(1.2);
+            filter: brightness(1.1);
         }
 
         &:active,
@@ -67,24 +84,49 @@
             opacity: 0.5;
         }
 
+        &[aria-pressed]::before {
+            content: "";
+            display: inline-block;
+            box-sizing: border-box;
+            width: 9px;
+            height: 9px;
+            margin-right: 7px;
+            border: 1.5px solid;
+            border-radius: 50%;
+        }
+
         &[aria-pressed="true"] {
             background: #ffc27a;
             color: #2a1700;
+
+            &::before {
+                background: currentColor;
+            }
         }
     }
 
     .screens {
         display: flex;
         gap: 16px;
+        margin: 0 1px 24px;
     }
 
     .screen {
+        position: relative;
         box-sizing: border-box;
-        width: 171px;
-        height: 380px;
-        padding: 36px 8px;
+        width: 189px;
+        height: 420px;
+        padding: 36px 10px;
         border-radius: 20px;
+        outline: 1px solid #283140;
         background: #1a202a center / cover;
+    }
+
+    .placeholder {
+        position: absolute;
+        inset: 55% 0 auto;
+        color: #a6b0c0;
+        text-align: center;
     }
 
     .crossfade {
@@ -92,33 +134,33 @@
     }
 
     .clock {
-        font-size: 42px;
+        font-size: 48px;
         text-align: center;
+        text-shadow: 0 1px 6px #0006;
     }
 
     .widget {
-        display: flex;
-        gap: 4px;
-        align-items: center;
-        padding: 6px;
+        display: grid;
+        grid-template-columns: 1fr 1fr;
+        gap: 8px;
+        padding: 10px;
         border-radius: 14px;
         background: #10141bd0;
-        font-size: 12px;
-        text-align: center;
 
         p {
-            flex: 1;
+            grid-column: span 2;
             overflow: hidden;
         }
 
         button {
-            padding: 6px 10px;
+            padding: 2px;
+            font-size: 20px;
         }
     }
 
     .gallery {
         flex: 1;
-        max-height: 400px;
+        max-height: 440px;
         overflow: auto;
 
         input {
@@ -131,15 +173,15 @@
             content: "Saved PNGs appear here.";
             display: block;
             margin-top: 8px;
-            font-weight: 400;
+            font-family: Roboto_400Regular, system-ui, sans-serif;
         }
     }
 
     .controls section {
         display: grid;
-        grid-template-columns: 76px 1fr;
+        grid-template-columns: 104px 1fr;
         align-items: baseline;
-        margin-top: 10px;
+        margin-top: 8px;
 
         button {
             margin: 0 6px 6px 0;
