@@ -32,7 +32,7 @@ export const createTestLibrary = async (services) => {
     return app;
 };
 
-/** Starts an app on a phone with other ids, screen size and document directory. */
+/** Starts an app on a device with other ids, screen size and document directory. */
 export const startAppOnOtherDevice = (options) =>
     createTestStore({
         services: createFakeServices({

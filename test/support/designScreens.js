@@ -15,7 +15,7 @@ export const getPicturesByAlbumName = (store, albumName) => {
 /** Presses a button whose operation waits on a timer, until `text` reports its result. */
 export const pressUntilText = async (label, text) => {
     fireEvent.press(screen.getByLabelText(label));
-    await screen.findByText(text, {}, { timeout: 20000 });
+    await screen.findByText(text);
     await act(async () => {});
 };
 

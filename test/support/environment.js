@@ -1,5 +1,7 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 
+const STACK_FRAME_COUNT = 20;
+
 /** Starts each test file in UTC and exposes `global.setTimeZone(ianaName)`. */
 module.exports = class Environment extends ReactNativeEnvironment {
     async setup() {
@@ -9,5 +11,7 @@ module.exports = class Environment extends ReactNativeEnvironment {
             process.env.TZ = timeZone;
         };
         this.global.setTimeZone("UTC");
+        // React captures a stack for every element, and Jest's limit is 100 frames.
+        this.global.Error.stackTraceLimit = STACK_FRAME_COUNT;
     }
 };

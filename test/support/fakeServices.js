@@ -5,7 +5,7 @@ import { decodeImage } from "./skiaCodec";
 const START_TIME = Date.parse("2027-01-11T12:00:00Z");
 
 /**
- * Returns the services of a new simulated phone, with storage and files in memory and a
+ * Returns the services of a new simulated device, with storage and files in memory and a
  * clock that stands still. The screen is small so that renders are quick. `options` may
  * also hold `documentUri`.
  */

@@ -1,5 +1,5 @@
 import MockNativeMethods from "@react-native/jest-preset/jest/MockNativeMethods";
-import { act, render } from "@testing-library/react-native";
+import { act, cleanupAsync, configure, render } from "@testing-library/react-native";
 import { delay } from "es-toolkit";
 import { router } from "expo-router";
 
@@ -9,6 +9,12 @@ import { createTestStore } from "./testStore";
 
 // The tab navigator sets state on a timer after each transition.
 const TAB_TRANSITION_MS = 60;
+
+// `findBy` queries and `waitFor` give up after 1 s by default, too soon for a slow machine.
+configure({ asyncUtilTimeout: 20000 });
+
+// The library's own cleanup lets timers update the app outside `act` before it unmounts.
+afterEach(cleanupAsync);
 
 // Jest has no require.context. The testing library's index would also mock Reanimated.
 jest.mock("@/routeContext", () => ({

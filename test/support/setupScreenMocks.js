@@ -1,3 +1,4 @@
+import "@testing-library/react-native/dont-cleanup-after-each";
 import "react-native-gesture-handler/jestSetup";
 
 // Only what needs a native view or the bundler is mocked; services are injected.
