@@ -59,7 +59,7 @@ const getTemplateDesigns = ({ TEMPLATES, DESIGN_CATALOG, PALETTES }) =>
         }))
     );
 
-const main = async () => {
+const writeContactSheets = async () => {
     const { values, positionals } = parseArgs({
         options: OPTIONS,
         allowPositionals: true
@@ -121,7 +121,7 @@ const main = async () => {
     });
 };
 
-main().catch((error) => {
+writeContactSheets().catch((error) => {
     console.error(error);
     process.exitCode = 1;
 });

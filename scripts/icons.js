@@ -31,7 +31,7 @@ const writeAsset = (fileName, bytes) => {
     console.log(filePath);
 };
 
-const main = async () => {
+const writeAssets = async () => {
     const skia = await loadSkia();
     const loadModule = createModuleLoader({ skia });
     const { renderImage } = loadModule("src/rendering/skiaResources.js");
@@ -66,7 +66,7 @@ const main = async () => {
     }
 };
 
-main().catch((error) => {
+writeAssets().catch((error) => {
     console.error(error);
     process.exitCode = 1;
 });

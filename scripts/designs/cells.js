@@ -20,8 +20,8 @@ const createSliderCells = (design, palettes) => {
     const changes = [
         ...SLIDER_EXTREMES,
         { size: 0.5, weight: 0.5 },
-        ...[2, 3, 4, 5].map((count) => ({
-            colors: [colors[0], ...colors.slice(1 - count)]
+        ...[2, 3, 4, 5].map((colorCount) => ({
+            colors: [colors[0], ...colors.slice(1 - colorCount)]
         })),
         { colors: lightColors }
     ];
@@ -33,11 +33,12 @@ const createSliderCells = (design, palettes) => {
     });
 };
 
-/** Seeds from 1, each with another palette; `offset` selects the first palette. */
-const createVariationCells = (design, palettes, offset) =>
+/** Seeds from 1, each with another palette; `paletteOffset` selects the first palette. */
+const createVariationCells = (design, palettes, paletteOffset) =>
     Array.from({ length: VARIATION_COUNT }, (_, index) => {
         const step = Math.floor(palettes.length / VARIATION_COUNT);
-        const { name, colors } = palettes[(offset + index * step) % palettes.length];
+        const { name, colors } =
+            palettes[(paletteOffset + index * step) % palettes.length];
         const seed = index + 1;
         return {
             design: { ...design, colors, seed },

@@ -13,7 +13,7 @@ const HORIZON = "M44 63c7 4 12 4 17 1s12 -6 19 -1";
 const GAP_WIDTH = 5;
 
 const createPainter = ({ Skia, BlendMode, ClipOp, PaintStyle, TileMode }, canvas) => {
-    const toPath = (svgPath) => Skia.Path.MakeFromSVGString(svgPath);
+    const parsePath = (svgPath) => Skia.Path.MakeFromSVGString(svgPath);
     const createPaint = () => {
         const paint = Skia.Paint();
         paint.setAntiAlias(true);
@@ -23,7 +23,7 @@ const createPainter = ({ Skia, BlendMode, ClipOp, PaintStyle, TileMode }, canvas
     return {
         /** Fills `svgPath` with a vertical gradient through `colors`. */
         fillPath: (svgPath, ...colors) => {
-            const path = toPath(svgPath);
+            const path = parsePath(svgPath);
             const { y, height } = path.getBounds();
             const paint = createPaint();
             const [start, end] = [Skia.Point(0, y), Skia.Point(0, y + height)];
@@ -41,9 +41,10 @@ const createPainter = ({ Skia, BlendMode, ClipOp, PaintStyle, TileMode }, canvas
                 paint.setStyle(PaintStyle.Stroke);
                 paint.setStrokeWidth(strokeWidth);
             }
-            canvas.drawPath(toPath(svgPath), paint);
+            canvas.drawPath(parsePath(svgPath), paint);
         },
-        clipToPath: (svgPath) => canvas.clipPath(toPath(svgPath), ClipOp.Intersect, true)
+        clipToPath: (svgPath) =>
+            canvas.clipPath(parsePath(svgPath), ClipOp.Intersect, true)
     };
 };
 

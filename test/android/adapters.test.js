@@ -54,9 +54,9 @@ describe("stand-ins", () => {
             (functionName) => !(functionName in services[name])
         );
 
-        expect(calledNames.filter((called) => standInOnlyNames.includes(called))).toEqual(
-            []
-        );
+        expect(
+            calledNames.filter((calledName) => standInOnlyNames.includes(calledName))
+        ).toEqual([]);
     });
 });
 
@@ -100,15 +100,14 @@ describe.each([
         expect(await files.list("")).toEqual([{ name: "a.txt", isDirectory: false }]);
     });
 
-    test("files treats an absent path as empty", async () => {
+    test.each([
+        ["list", []],
+        ["getSize", 0],
+        ["remove", undefined]
+    ])("files.%s of an absent path returns %j", async (functionName, expectedResult) => {
         const { files } = getServices();
 
-        await files.remove("absent");
-
-        expect([await files.list("absent"), await files.getSize("absent")]).toEqual([
-            [],
-            0
-        ]);
+        expect(await files[functionName]("absent")).toEqual(expectedResult);
     });
 
     test("files.getSize sums a directory recursively", async () => {
@@ -216,11 +215,11 @@ test.each([
 });
 
 describe("images", () => {
-    const box = { maxWidth: 100, maxHeight: 100 };
+    const maxSize = { maxWidth: 100, maxHeight: 100 };
 
     const decodeImage = (nativeSize) => {
         Image.loadAsync.mockResolvedValueOnce({ ...nativeSize, release: jest.fn() });
-        return services.images.decode(`${TREE_URI}/document/1`, box);
+        return services.images.decode(`${TREE_URI}/document/1`, maxSize);
     };
 
     const mockManipulator = (saveAsync) => {
@@ -237,7 +236,7 @@ describe("images", () => {
     test("decode rejects a truncated file", async () => {
         WallpaperModule.isImageTruncated.mockResolvedValueOnce(true);
 
-        await expect(services.images.decode("file:///a.jpg", box)).rejects.toThrow(
+        await expect(services.images.decode("file:///a.jpg", maxSize)).rejects.toThrow(
             "ends early"
         );
     });

@@ -19,8 +19,8 @@ jest.mock("@/App", () => {
 const INTERVAL_MIN = 15;
 const KOTLIN_TRIGGERS = findEnumValues(readKotlinFile("Trigger"));
 
-/** Returns a simulated phone with a history on Home, a timer and an inactive mode. */
-const createUsedPhone = async (homeTrigger) => {
+/** Returns an app with a history on Home, a timer and an inactive mode. */
+const createConfiguredApp = async (homeTrigger) => {
     const app = await createTestStore({ pictureCount: 3 });
     const changes = { trigger: homeTrigger, intervalMin: INTERVAL_MIN };
     await app.store.dispatch(updateScreen({ screen: "home", changes }));
@@ -41,14 +41,14 @@ const copyDirectory = async (source, target, directory) => {
     }
 };
 
-/** Evaluates index.js in a new module registry, on the stored data of `phone`. */
-const startProcess = async (phone, elapsedMin) => {
-    const now = phone.services.clock.now() + elapsedMin * millisecondsInMinute;
+/** Evaluates index.js in a new module registry, on the stored data of `app`. */
+const startProcess = async (app, elapsedMin) => {
+    const now = app.services.clock.now() + elapsedMin * millisecondsInMinute;
     jest.spyOn(Date, "now").mockReturnValue(now);
     jest.resetModules();
     const device = { ...require("@/services/files"), ...require("@/services/storage") };
-    await copyStorage(phone.services, device);
-    await copyDirectory(phone.services, device, "pictures");
+    await copyStorage(app.services, device);
+    await copyDirectory(app.services, device, "pictures");
 
     require("../../index");
 
@@ -62,7 +62,7 @@ const startProcess = async (phone, elapsedMin) => {
         await new Promise(setImmediate);
         if (trigger === "periodic") return tasks[registerTaskAsync.mock.calls[0][0]]({});
         const [taskName] = WallpaperModule.registerTriggerTask.mock.calls[0];
-        const modeData = trigger === "mode" ? { modeId: phone.modeId } : {};
+        const modeData = trigger === "mode" ? { modeId: app.modeId } : {};
         return tasks[taskName]({ data: { trigger, deadline: now + 20000, ...modeData } });
     };
     return { device, WallpaperModule, registerTaskAsync, runTask, now };
@@ -100,12 +100,9 @@ test("the cases cover exactly the Kotlin triggers and the periodic job", () => {
 test.each(TRIGGER_CASES)(
     "$trigger sets and saves a new wallpaper before its task settles",
     async ({ trigger, homeTrigger, elapsedMin }) => {
-        const phone = await createUsedPhone(homeTrigger);
-        const { currentPictureId } = phone.store.getState().rotation.home;
-        const { device, WallpaperModule, runTask } = await startProcess(
-            phone,
-            elapsedMin
-        );
+        const app = await createConfiguredApp(homeTrigger);
+        const { currentPictureId } = app.store.getState().rotation.home;
+        const { device, WallpaperModule, runTask } = await startProcess(app, elapsedMin);
 
         await runTask(trigger);
 
@@ -120,7 +117,7 @@ test.each(TRIGGER_CASES)(
 
 test("boot schedules the alarm again without a change when none is due", async () => {
     const { WallpaperModule, runTask, now } = await startProcess(
-        await createUsedPhone("timer"),
+        await createConfiguredApp("timer"),
         5
     );
 
@@ -134,7 +131,7 @@ test("boot schedules the alarm again without a change when none is due", async (
 
 test("a job passes only arguments that the Kotlin signatures accept", async () => {
     const { WallpaperModule, runTask } = await startProcess(
-        await createUsedPhone("onLock"),
+        await createConfiguredApp("onLock"),
         1
     );
 
@@ -147,7 +144,7 @@ test("a job passes only arguments that the Kotlin signatures accept", async () =
 
 test("registers the periodic job with an interval of 15 minutes", async () => {
     const { registerTaskAsync, runTask } = await startProcess(
-        await createUsedPhone("timer"),
+        await createConfiguredApp("timer"),
         1
     );
 

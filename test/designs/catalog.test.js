@@ -118,11 +118,11 @@ describe("rendered catalog", () => {
     });
 
     test("is identical when rendered again", () => {
-        const changed = renders.filter(
+        const changedDesigns = renders.filter(
             ({ pixels, ...design }) => Buffer.compare(renderPixels(design), pixels) !== 0
         );
 
-        expect(getNames(changed)).toEqual([]);
+        expect(getNames(changedDesigns)).toEqual([]);
     });
 
     test("is opaque", () => {
@@ -130,9 +130,11 @@ describe("rendered catalog", () => {
     });
 
     test("has no blank design", () => {
-        const blank = renders.filter(({ pixels }) => getContentRatio(pixels) < 0.1);
+        const blankDesigns = renders.filter(
+            ({ pixels }) => getContentRatio(pixels) < 0.1
+        );
 
-        expect(getNames(blank)).toEqual([]);
+        expect(getNames(blankDesigns)).toEqual([]);
     });
 
     test("has no two designs that differ in under 15% of their pixels", () => {
@@ -153,8 +155,11 @@ describe("rendered catalog", () => {
 });
 
 describe("STARTER_DESIGNS", () => {
-    test("has 12 catalog designs of different templates", () => {
+    test("has only catalog designs", () => {
         expect(DESIGN_CATALOG).toEqual(expect.arrayContaining(STARTER_DESIGNS));
+    });
+
+    test("has 12 different templates", () => {
         expect(uniqBy(STARTER_DESIGNS, ({ template }) => template)).toHaveLength(12);
     });
 });

@@ -1,6 +1,6 @@
-import { AlphaType, ColorType } from "@shopify/react-native-skia";
-
 import { renderDesign } from "@/designs/renderDesign";
+
+import { readBitmap } from "../support/pixels";
 
 const CHANNEL_COUNT = 4;
 const VISIBLE_LEVEL_COUNT = 10;
@@ -8,16 +8,8 @@ const VISIBLE_LEVEL_COUNT = 10;
 export const SMALL_SIZE = { width: 45, height: 100 };
 
 /** Returns the RGBA bytes of `design` at `outputSize`. */
-export const renderPixels = (design, outputSize = SMALL_SIZE) => {
-    const image = renderDesign(design, outputSize);
-    const pixels = image.readPixels(0, 0, {
-        ...outputSize,
-        colorType: ColorType.RGBA_8888,
-        alphaType: AlphaType.Unpremul
-    });
-    image.dispose();
-    return pixels;
-};
+export const renderPixels = (design, outputSize = SMALL_SIZE) =>
+    readBitmap(renderDesign(design, outputSize)).data;
 
 export const isOpaque = (pixels) =>
     pixels.every((value, index) => index % CHANNEL_COUNT !== 3 || value === 255);

@@ -17,28 +17,24 @@ const HAIRLINE_TOLERANCE = 24;
 const FIVE_COLORS = ["#101020", "#403080", "#c04060", "#f0a040", "#fff0d0"];
 
 describe.each(TEMPLATE_DESIGNS)("$template", (design) => {
-    const renderWith = (changes) => renderPixels({ ...design, ...changes });
+    const renderVariant = (changes) => renderPixels({ ...design, ...changes });
 
     test.each(["size", "weight"])("changes visibly with %s", (slider) => {
         const changedRatio = getChangedRatio(
-            renderWith({ [slider]: 0 }),
-            renderWith({ [slider]: 1 })
+            renderVariant({ [slider]: 0 }),
+            renderVariant({ [slider]: 1 })
         );
 
         expect(changedRatio).toBeGreaterThan(MIN_CHANGED_RATIO);
     });
 
-    test("changes visibly with a background or accent color", () => {
-        const pixels = renderWith({ colors: FIVE_COLORS });
-
-        const changedRatios = [0, 3].map((index) =>
-            getChangedRatio(
-                pixels,
-                renderWith({ colors: FIVE_COLORS.with(index, "#00ff80") })
-            )
+    test.each([0, 3])("changes visibly with colors[%i]", (colorIndex) => {
+        const changedRatio = getChangedRatio(
+            renderVariant({ colors: FIVE_COLORS }),
+            renderVariant({ colors: FIVE_COLORS.with(colorIndex, "#00ff80") })
         );
 
-        expect(Math.min(...changedRatios)).toBeGreaterThan(MIN_CHANGED_RATIO);
+        expect(changedRatio).toBeGreaterThan(MIN_CHANGED_RATIO);
     });
 
     test("fills a landscape output from two colors", () => {

@@ -1,7 +1,7 @@
 import { createFakeServices } from "../support/fakeServices";
 import { createPhoto, createTruncatedPhoto } from "../support/photos";
 
-const BOX = { maxWidth: 100, maxHeight: 100 };
+const MAX_SIZE = { maxWidth: 100, maxHeight: 100 };
 
 describe("storage stand-in", () => {
     test("cannot read back a value over 2 MB", async () => {
@@ -34,19 +34,24 @@ describe("files stand-in", () => {
 });
 
 describe("images stand-in", () => {
-    test.each(["jpeg", "webp"])("saves a %s that fits the box", async (format) => {
-        const { images, pickers, files } = createFakeServices();
-        const [photo] = pickers.cachePhotos([createPhoto({ width: 400, height: 200 })]);
-        const image = await images.decode(photo.uri, BOX);
+    test.each(["jpeg", "webp"])(
+        "saves a %s that fits maxWidth and maxHeight",
+        async (format) => {
+            const { images, pickers, files } = createFakeServices();
+            const [photo] = pickers.cachePhotos([
+                createPhoto({ width: 400, height: 200 })
+            ]);
+            const image = await images.decode(photo.uri, MAX_SIZE);
 
-        await image.save("copy", { format });
+            await image.save("copy", { format });
 
-        const copy = await images.decode(files.getUri("copy"), {
-            maxWidth: 400,
-            maxHeight: 400
-        });
-        expect(copy).toMatchObject({ width: 100, height: 50 });
-    });
+            const copy = await images.decode(files.getUri("copy"), {
+                maxWidth: 400,
+                maxHeight: 400
+            });
+            expect(copy).toMatchObject({ width: 100, height: 50 });
+        }
+    );
 
     test.each([
         ["truncated", createTruncatedPhoto()],
@@ -56,7 +61,7 @@ describe("images stand-in", () => {
         const { images, pickers } = createFakeServices();
         const [photo] = pickers.cachePhotos([file]);
 
-        await expect(images.decode(photo.uri, BOX)).rejects.toThrow("Cannot decode");
+        await expect(images.decode(photo.uri, MAX_SIZE)).rejects.toThrow("Cannot decode");
     });
 });
 
