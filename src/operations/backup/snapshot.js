@@ -23,7 +23,8 @@ const omitPictures = (state, [albumId, pictures]) => {
 
 /**
  * Resolves to { state, missingCount }: the stored slices without the pictures whose file
- * is gone, for which a restore would refuse the whole backup. Requires `libraryMutex`.
+ * is absent or empty, for which a restore would refuse the whole backup. Requires
+ * `libraryMutex`.
  */
 export const takeSnapshot =
     () =>

@@ -15,18 +15,21 @@ import { assertFreeSpace } from "./freeSpace";
 import { parseManifest } from "./manifest";
 
 const STAGING_DIRECTORY = `${TEMPORARY_DIRECTORY}/restore`;
-const ZIP_PATH = `${STAGING_DIRECTORY}/backup.zip`;
-const MANIFEST_DIRECTORY = `${STAGING_DIRECTORY}/manifest`;
-const CONTENT_DIRECTORY = `${STAGING_DIRECTORY}/content`;
 
 // Whatever the zip's index and manifest can show is checked before any picture is extracted.
-const extractBackup = async ({ archive, files }, { file, onProgress }) => {
+const extractBackup = async ({ archive, files, random }, { file, onProgress }) => {
+    // Unique, so that an earlier staged restore can never apply this one's files.
+    const workDirectory = `${STAGING_DIRECTORY}/${random.createId()}`;
+    const zipPath = `${workDirectory}/backup.zip`;
+    const manifestDirectory = `${workDirectory}/manifest`;
+    const contentDirectory = `${workDirectory}/content`;
+
     await files.remove(STAGING_DIRECTORY);
     // The zip library reads only the app's own files, so a copy and its content coexist.
     await assertFreeSpace(files, 2 * file.size);
-    await files.copyFromUri(file.uri, ZIP_PATH).catch(rethrowAs("unreadableFile"));
+    await files.copyFromUri(file.uri, zipPath).catch(rethrowAs("unreadableFile"));
 
-    const entries = await archive.listFiles(ZIP_PATH).catch(rethrowAs("invalidArchive"));
+    const entries = await archive.listFiles(zipPath).catch(rethrowAs("invalidArchive"));
     const manifestEntry = findManifestEntry(entries);
     await assertFreeSpace(
         files,
@@ -34,29 +37,32 @@ const extractBackup = async ({ archive, files }, { file, onProgress }) => {
     );
 
     await archive
-        .unzipEntry(ZIP_PATH, MANIFEST_DIRECTORY, manifestEntry.path)
+        .unzipEntry(zipPath, manifestDirectory, manifestEntry.path)
         .catch(rethrowAs("damagedArchive"));
     const manifestPath = normalizePath(manifestEntry.path);
     const { createdAt, state } = parseManifest(
-        await files.readText(`${MANIFEST_DIRECTORY}/${manifestPath}`)
+        await files.readText(`${manifestDirectory}/${manifestPath}`)
     );
     const rootPrefix = manifestPath.slice(0, -MANIFEST_NAME.length);
     const pictures = selectAllPictures(state);
     const otherPaths = matchPictureEntries({ entries, pictures, rootPrefix });
 
     await archive
-        .unzip(ZIP_PATH, CONTENT_DIRECTORY, onProgress)
+        .unzip(zipPath, contentDirectory, onProgress)
         .catch(rethrowAs("damagedArchive"));
-    await files.remove(ZIP_PATH);
-    for (const path of otherPaths) await files.remove(`${CONTENT_DIRECTORY}/${path}`);
-    return { createdAt, state, stagedPrefix: `${CONTENT_DIRECTORY}/${rootPrefix}` };
+    await files.remove(zipPath);
+    for (const path of otherPaths) await files.remove(`${contentDirectory}/${path}`);
+    return { createdAt, state, stagedPrefix: `${contentDirectory}/${rootPrefix}` };
 };
 
-/** Deletes what `stageRestore` extracted. Never rejects. */
+/**
+ * Deletes what `stageRestore` extracted. That can take minutes, and `libraryMutex` keeps
+ * it from deleting the files of the next restore. Never rejects.
+ */
 export const discardStagedRestore =
     () =>
-    (dispatch, getState, { services: { files } }) =>
-        files.remove(STAGING_DIRECTORY).catch(logError);
+    (dispatch, getState, { services: { files }, libraryMutex }) =>
+        libraryMutex.runExclusive(() => files.remove(STAGING_DIRECTORY)).catch(logError);
 
 /**
  * Validates and extracts `file`, a `pickBackupFile` result, and changes no stored data.
@@ -72,7 +78,7 @@ export const stageRestore =
                     rethrowAs("writeFailed")
                 );
             } catch (error) {
-                await dispatch(discardStagedRestore());
+                await services.files.remove(STAGING_DIRECTORY).catch(logError);
                 throw error;
             }
         });

@@ -3,6 +3,8 @@ import fc from "fast-check";
 import { strToU8 } from "fflate";
 
 import { deleteAlbum, updateAlbum } from "@/operations/albums";
+import { applyRestore } from "@/operations/backup/applyRestore";
+import { discardStagedRestore, stageRestore } from "@/operations/backup/stageRestore";
 import { importPhotos } from "@/operations/import/importPhotos";
 import { rescanAlbum } from "@/operations/import/rescan";
 import { resumeApp } from "@/operations/lifecycle";
@@ -47,7 +49,7 @@ beforeAll(async () => {
     expectedLibrary = await readLibrary(sourceApp);
 });
 
-const restoreOnOtherPhone = async (file = backupFile, options = {}) => {
+const restoreOnOtherDevice = async (file = backupFile, options = {}) => {
     const app = await startAppOnOtherDevice(options);
     await restoreBackupFile(app, file);
     return app;
@@ -63,19 +65,19 @@ const getNamedPaths = ({ store }) =>
 
 describe("a restore", () => {
     test("replaces an existing library", async () => {
-        const app = await restoreOnOtherPhone(backupFile, { pictureCount: 2 });
+        const app = await restoreOnOtherDevice(backupFile, { pictureCount: 2 });
 
         expect(await readLibrary(app)).toEqual(expectedLibrary);
     });
 
     test("deletes the old library's files", async () => {
-        const app = await restoreOnOtherPhone(backupFile, { pictureCount: 2 });
+        const app = await restoreOnOtherDevice(backupFile, { pictureCount: 2 });
 
         expect(app.services.files.getPaths("pictures")).toEqual(getNamedPaths(app));
     });
 
     test("can be repeated over its own result", async () => {
-        const app = await restoreOnOtherPhone();
+        const app = await restoreOnOtherDevice();
 
         await restoreBackupFile(app, backupFile);
 
@@ -95,7 +97,7 @@ describe("a restore", () => {
     });
 
     test("renders the wallpaper for the new screen", async () => {
-        const { services } = await restoreOnOtherPhone();
+        const { services } = await restoreOnOtherDevice();
 
         const image = decodeImage(services.wallpaper.getDeviceState().home.bytes);
 
@@ -105,17 +107,17 @@ describe("a restore", () => {
     test("registers the alarm and the shortcuts", async () => {
         const { alarm, shortcuts } = sourceApp.services.wallpaper.getDeviceState();
 
-        const { services } = await restoreOnOtherPhone();
+        const { services } = await restoreOnOtherDevice();
 
         expect(services.wallpaper.getDeviceState()).toMatchObject({ alarm, shortcuts });
     });
 
     test("marks followed albums as having lost access", async () => {
-        expect(getFollowedAlbum(await restoreOnOtherPhone()).accessLost).toBe(true);
+        expect(getFollowedAlbum(await restoreOnOtherDevice()).accessLost).toBe(true);
     });
 
     test("adds no duplicates when the directory is reselected", async () => {
-        const app = await restoreOnOtherPhone();
+        const app = await restoreOnOtherDevice();
         const { directories } = app.services;
         const albumId = getFollowedAlbum(app).id;
         directories.addFiles("Moved", sourceApp.services.directories.getFiles("Camera"));
@@ -137,7 +139,7 @@ describe("a restore", () => {
     });
 
     test("gives albums that can be deleted independently", async () => {
-        const app = await restoreOnOtherPhone();
+        const app = await restoreOnOtherDevice();
 
         await app.store.dispatch(deleteAlbum(getFollowedAlbum(app).id));
 
@@ -196,6 +198,48 @@ describe("a restore", () => {
     });
 });
 
+describe("two restores in a row", () => {
+    const stageFile = async ({ store, services }, file) => {
+        services.pickers.queueBackupFile(file);
+        return store.dispatch(
+            stageRestore({ file: await services.pickers.pickBackupFile() })
+        );
+    };
+
+    test("the first cannot be applied with the files of the second", async () => {
+        const app = await createTestStore({ pictureCount: 2 });
+        const { albumId, store } = app;
+        const stagedBackup = await stageFile(app, await createBackupFile(app));
+        const pictureIds = getPictureIds(app, albumId).slice(1);
+        await store.dispatch(removePictures({ albumId, pictureIds }));
+        const currentLibrary = await readLibrary(app);
+        await stageFile(app, await createBackupFile(app));
+
+        await expect(store.dispatch(applyRestore(stagedBackup))).rejects.toThrow();
+
+        expect(await readLibrary(app)).toEqual(currentLibrary);
+    });
+
+    test("a slow discard of the first leaves the files of the second", async () => {
+        const app = await startAppOnOtherDevice();
+        const { files } = app.services;
+        const { remove } = files;
+        await stageFile(app, backupFile);
+        jest.spyOn(files, "remove").mockImplementationOnce(async (path) => {
+            await delay(0);
+            return remove(path);
+        });
+
+        const [stagedBackup] = await Promise.all([
+            stageFile(app, backupFile),
+            app.store.dispatch(discardStagedRestore())
+        ]);
+        await app.store.dispatch(applyRestore(stagedBackup));
+
+        expect((await readLibrary(app)).pictures).toEqual(expectedLibrary.pictures);
+    });
+});
+
 describe("a repacked backup", () => {
     const renameEntries = (getPath) =>
         transformEntries(backupFile, (entries) =>
@@ -217,7 +261,7 @@ describe("a repacked backup", () => {
             () => transformManifestText(backupFile, (text) => `\uFEFF${text}`)
         ]
     ])("restores the same %s", async (_description, createFile) => {
-        const app = await restoreOnOtherPhone(createFile());
+        const app = await restoreOnOtherDevice(createFile());
 
         expect(await readLibrary(app)).toEqual(expectedLibrary);
     });
@@ -229,7 +273,7 @@ describe("a repacked backup", () => {
             "__MACOSX/._manifest.json": strToU8("attributes")
         }));
 
-        const app = await restoreOnOtherPhone(file);
+        const app = await restoreOnOtherDevice(file);
 
         expect(app.services.files.getPaths("pictures")).toEqual(getNamedPaths(app));
     });
@@ -259,7 +303,7 @@ describe("a round trip", () => {
             await createTestStore({ name, pictureCount: 1 })
         );
 
-        const { store } = await restoreOnOtherPhone(file);
+        const { store } = await restoreOnOtherDevice(file);
 
         expect(store.getState().albums[0].name).toBe(name);
     });
@@ -337,7 +381,7 @@ describe("a round trip", () => {
                 for (const album of albums) await addGeneratedAlbum(app, album);
                 await configureScreen(app, lockChanges, "lock");
 
-                const { services } = await restoreOnOtherPhone(
+                const { services } = await restoreOnOtherDevice(
                     await createBackupFile(app)
                 );
 
