@@ -34,7 +34,7 @@ const detectOverdueChanges =
         }
     };
 
-const removeLeftovers =
+const removeStaleData =
     () =>
     (dispatch, getState, { services: { files }, persistence, libraryMutex }) =>
         libraryMutex.runExclusive(async () => {
@@ -61,7 +61,7 @@ export const openApp = () => async (dispatch) => {
     // First, so that the screens find the screen size as soon as the state is loaded.
     await dispatch(readDevice()).catch(logError);
     if (!(await dispatch(hydrateStore()))) return;
-    await dispatch(removeLeftovers()).catch(logError);
+    await dispatch(removeStaleData()).catch(logError);
     await dispatch(resumeApp());
 };
 

@@ -17,11 +17,11 @@ const showChosenSource =
     (dispatch, getState, { services: { clock } }) => {
         const picture = selectCurrentPicture(getState(), screen);
         const isShown = [picture?.id, picture?.albumId].includes(chosenId);
-        const wins = selectSource(getState(), screen, clock.now())?.id === chosenId;
+        const isWinning = selectSource(getState(), screen, clock.now())?.id === chosenId;
         return dispatch(
-            wins && !isShown
+            isWinning && !isShown
                 ? advanceScreen({ screen, isManual: false })
-                : applyDueChange({ screen, isHeld: !wins })
+                : applyDueChange({ screen, isHeld: !isWinning })
         );
     };
 

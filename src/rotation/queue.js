@@ -70,8 +70,8 @@ const refreshQueue = (storedQueue, context) => {
 
 /**
  * Returns { pictureId, queue } for the next pick from a non-empty album. An entry for
- * the current picture is skipped, except that an automatic change spends a turn on a
- * star's adjacent second entry, which keeps stars at 2:1.
+ * the current picture is skipped, except that an automatic change consumes a star's
+ * adjacent second entry, which keeps stars at 2:1.
  */
 export const advanceQueue = (storedQueue, { isManual, ...context }) => {
     const queue = refreshQueue(storedQueue, context);
@@ -80,8 +80,8 @@ export const advanceQueue = (storedQueue, { isManual, ...context }) => {
     const advancedQueue = { ...queue, position: position + 1 };
 
     const isCurrent = pictureId === context.recentPictureIds.at(-1);
-    const spendsTurn = !isManual && pictureId === pictureIds[position - 1];
-    if (isCurrent && !spendsTurn && context.pictures.length > 1) {
+    const consumesDuplicate = !isManual && pictureId === pictureIds[position - 1];
+    if (isCurrent && !consumesDuplicate && context.pictures.length > 1) {
         return advanceQueue(advancedQueue, { isManual, ...context });
     }
     return { pictureId, queue: advancedQueue };

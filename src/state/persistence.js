@@ -40,7 +40,7 @@ export const createPersistence = (storage, getStore) => {
         if (unusedKeys.length > 0) await storage.remove(unusedKeys);
     };
 
-    const write = async (storedState) => {
+    const writeState = async (storedState) => {
         const texts = serializeChanges(storedState, writtenState);
         if (Object.keys(texts).length > 0) await storage.set(texts);
 
@@ -54,7 +54,7 @@ export const createPersistence = (storage, getStore) => {
     const saveOrRollBack = async () => {
         queuedSave = null;
         try {
-            await write(getStoredState());
+            await writeState(getStoredState());
         } catch (cause) {
             const error = new SaveError(cause);
             writeMutex.cancel();
@@ -65,7 +65,7 @@ export const createPersistence = (storage, getStore) => {
         }
     };
 
-    const read = async () => {
+    const readState = async () => {
         dispatch(changeSession({ hydration: "loading" }));
         try {
             writtenState = await readStoredState(storage);
@@ -82,7 +82,7 @@ export const createPersistence = (storage, getStore) => {
 
     return {
         /** Resolves to whether the state is loaded. Only a failed read is repeated. */
-        hydrate: () => (hydration ??= writeMutex.runExclusive(read)),
+        hydrate: () => (hydration ??= writeMutex.runExclusive(readState)),
 
         /** Callers that arrive before a write starts share it, and so its outcome. */
         save: () => {
@@ -93,7 +93,7 @@ export const createPersistence = (storage, getStore) => {
         /** Stores `storedState` in one write, then loads it. Works after a failed read. */
         replace: (storedState) =>
             writeMutex.runExclusive(async () => {
-                await write(storedState);
+                await writeState(storedState);
                 hydration = Promise.resolve(true);
                 dispatch(replaceStoredState(storedState));
                 dispatch(finishRestore());

@@ -7,8 +7,8 @@ const numberFormat = new Intl.NumberFormat("en-US");
 export const formatNumber = (value) => numberFormat.format(value);
 
 /** Returns "1 picture" or "3,012 pictures". */
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-    `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export const formatCount = (itemCount, singular, plural = `${singular}s`) =>
+    `${formatNumber(itemCount)} ${itemCount === 1 ? singular : plural}`;
 
 /** Returns "640 KB" or "2.9 GB", in the decimal units that Android's settings use. */
 export const formatBytes = (byteCount) => {

@@ -21,7 +21,7 @@ import { createPhotos } from "../support/photos";
 import { createTestStore } from "../support/testStore";
 
 // Each operation is interrupted at its first I/O call, then on a new copy of the same
-// phone at its second, and so on. Every run ends with a restart and the same checks.
+// device at its second, and so on. Every run ends with a restart and the same checks.
 
 const getOriginalTable = memoize(() => new Map());
 const photos = createPhotos(2);
@@ -29,7 +29,7 @@ let albumId;
 let backupFile;
 let oldLibrary;
 
-const copyPhone = () =>
+const cloneServices = () =>
     createFakeServices({ seed: 3, getTable: (name) => new Map(getOriginalTable(name)) });
 
 // What the user made. Rotation may move on in any job, and a revision follows the pictures.
@@ -114,12 +114,12 @@ const FAULTS = {
 
 /** Runs an operation with a fault at its call `targetIndex`, then restarts the app. */
 const runWithFault = async ({ run, injectFault, targetIndex }) => {
-    const phone = copyPhone();
+    const baseServices = cloneServices();
     const callNames = [];
     let isRunning = false;
     const isTargetCall = (callName) =>
         isRunning && callNames.push(callName) - 1 === targetIndex;
-    const { services, killed } = injectFault(phone, isTargetCall);
+    const { services, killed } = injectFault(baseServices, isTargetCall);
     const app = await createTestStore({ services });
 
     isRunning = true;
@@ -130,10 +130,14 @@ const runWithFault = async ({ run, injectFault, targetIndex }) => {
         ),
         killed.then(() => ({ outcome: "killed" }))
     ]);
-    return { ...result, callNames, app: await createTestStore({ services: phone }) };
+    return {
+        ...result,
+        callNames,
+        app: await createTestStore({ services: baseServices })
+    };
 };
 
-const expectConsistentPhone = ({ store, services: { files } }) => {
+const expectConsistentData = ({ store, services: { files } }) => {
     const state = store.getState();
     const namedPaths = selectAllPictures(state).map(({ localPath }) => localPath);
     const otherThanRendered = files
@@ -161,7 +165,7 @@ describe.each(OPERATIONS)("$name", ({ run, expectLibrary = expectOldOrNewLibrary
                     targetIndex
                 });
                 try {
-                    expectConsistentPhone(app);
+                    expectConsistentData(app);
                     expectLibrary({
                         ...result,
                         library: await readUserData(app),

@@ -75,8 +75,8 @@ const scanAndImport =
 
         // The next job continues after a deadline, so the user need not hear of it.
         const stopReason = result.stopReason === "deadline" ? null : result.stopReason;
-        const isNotable = isManual || result.addedCount > 0 || stopReason !== null;
-        return isNotable ? { ...result, skippedCount, stopReason } : null;
+        const shouldReport = isManual || result.addedCount > 0 || stopReason !== null;
+        return shouldReport ? { ...result, skippedCount, stopReason } : null;
     };
 
 const runScan = (options) => (dispatch) =>

@@ -7,7 +7,7 @@ import { NO_CHUNKS, QUEUE_CHUNK_SIZE, flattenChunks } from "../chunks";
 
 export const getQueueKey = (screen, albumId) => `${screen}/${albumId}`;
 
-const withQueue = (queues, { screen, albumId, queue: { pictureIds } }) => {
+const setQueueEntries = (queues, { screen, albumId, queue: { pictureIds } }) => {
     const key = getQueueKey(screen, albumId);
     if (pictureIds === flattenChunks(queues[key] ?? NO_CHUNKS)) return queues;
     return { ...queues, [key]: chunk(pictureIds, QUEUE_CHUNK_SIZE) };
@@ -17,9 +17,9 @@ const withQueue = (queues, { screen, albumId, queue: { pictureIds } }) => {
 const queuesReducer = (queues = {}, { type, payload }) => {
     switch (type) {
         case storeQueue.type:
-            return withQueue(queues, payload);
+            return setQueueEntries(queues, payload);
         case discardPictures.type:
-            return payload.queueUpdates.reduce(withQueue, queues);
+            return payload.queueUpdates.reduce(setQueueEntries, queues);
         case removeAlbum.type:
             return omit(
                 queues,

@@ -37,7 +37,7 @@ const createZip = (entries) => () => ({ name: "other.zip", bytes: zipSync(entrie
 const getFirstPicturePath = () =>
     getPictures(manifest)[0].localPath.replace("pictures/", "");
 
-const readPhone = ({ store, services }) => ({
+const readDeviceData = ({ store, services }) => ({
     state: selectStoredState(store.getState()),
     rows: services.storage.getRows(),
     paths: services.files.getPaths()
@@ -123,12 +123,12 @@ describe.each([
     ]
 ])("a restore of %s", (_description, expectedText, createFile) => {
     let app;
-    let expectedPhone;
+    let expectedData;
     let error;
 
     beforeAll(async () => {
         app = await startAppOnOtherDevice({ pictureCount: 2 });
-        expectedPhone = readPhone(app);
+        expectedData = readDeviceData(app);
         error = await restoreBackupFile(app, createFile()).catch((error) => error);
     });
 
@@ -137,7 +137,7 @@ describe.each([
     });
 
     test("changes nothing", () => {
-        expect(readPhone(app)).toEqual(expectedPhone);
+        expect(readDeviceData(app)).toEqual(expectedData);
     });
 
     test("extracts no picture", () => {
@@ -287,7 +287,7 @@ describe("a fuzzed manifest", () => {
             fc.asyncProperty(
                 fc.array(mutation, { minLength: 1, maxLength: 3 }),
                 async (mutations) => {
-                    const expectedPhone = readPhone(app);
+                    const expectedData = readDeviceData(app);
                     const file = mutateManifest(backupFile, (root) =>
                         mutations.forEach((item) => applyMutation(root, item))
                     );
@@ -300,10 +300,10 @@ describe("a fuzzed manifest", () => {
                         expect(error).toBeInstanceOf(BackupError);
                         // An unexpected exception is reported as a failed write.
                         expect(error.code).not.toBe("writeFailed");
-                        expect(readPhone(app)).toEqual(expectedPhone);
+                        expect(readDeviceData(app)).toEqual(expectedData);
                     } else {
                         expect(
-                            storedStateSchema.safeParse(readPhone(app).state).error
+                            storedStateSchema.safeParse(readDeviceData(app).state).error
                         ).toBeUndefined();
                     }
                     expect(consoleError).not.toHaveBeenCalled();
