@@ -52,7 +52,7 @@ scenario("viewer", async ({ app, page, capture }) => {
     await page.getByText("Added to Night").waitFor();
     await capture("Viewer, added");
 
-    await getButton(page, "Dismiss message").click();
+    await app.dispatch("dismissMessage");
     await getButton(page, "Set now").click();
     await capture("Viewer, set now");
 });

@@ -15,7 +15,7 @@ scenario("effects", async ({ app, page, capture }) => {
     await clickButton("Make the clock readable");
     await page.getByRole("button", { name: "Dismiss message" }).waitFor();
     await capture("Clock made readable");
-    await clickButton("Dismiss message");
+    await app.dispatch("dismissMessage");
 
     await clickButton("See the full preview");
     await capture("Controls hidden");

@@ -24,6 +24,7 @@ const SavedNotice = ({ message }) => {
 const styles = StyleSheet.create({
     notice: {
         flexDirection: "row",
+        alignItems: "center",
         justifyContent: "center",
         gap: SPACING.sm,
         paddingTop: SPACING.xs
