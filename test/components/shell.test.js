@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 
 import { resumeApp } from "@/operations/lifecycle";
 import { showMessage } from "@/state/reducers/sessionReducer";
@@ -103,6 +103,18 @@ test("does not measure storage again after a scan that finds nothing", async () 
 
     expect(services.files.getCalls("getSize")).toEqual([]);
 });
+
+test.each(["/albums/new", "/modes/edit"])(
+    "focuses the invalid name when %s is saved",
+    async (initialUrl) => {
+        await renderApp({ initialUrl });
+        TextInput.prototype.focus.mockClear();
+
+        await pressButton("Save");
+
+        expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+    }
+);
 
 describe("a double tap", () => {
     // Both presses arrive before the next render, as on a busy JavaScript thread.

@@ -59,6 +59,9 @@ scenario("back up and restore", async ({ app, page, capture }) => {
     await pressButton(/^Share/);
     await capture("No space for a backup");
     await pressButton("OK");
+    await pickBackup(backupFile);
+    await capture("No space for a restore");
+    await pressButton("OK");
     await app.callService("files.setFreeBytes", 20000000000);
 
     for (const [stateName, file] of Object.entries(createRefusedFiles(backupFile))) {

@@ -32,6 +32,9 @@ scenario("modes", async ({ app, page, capture }) => {
 
     await getButton(page, /^Charging, /).click();
     await capture("Charging mode");
+    await getButton(page, /Lock screen$/).click();
+    await capture("Choose an album");
+    await page.getByRole("radio", { name: /^Cities/ }).click();
     await getButton(page, "Back").last().click();
     await getButton(page, "Add mode").click();
     await getButton(page, "Save").click();

@@ -17,6 +17,7 @@ scenario("start and errors", async ({ app, page, capture }) => {
 
     await app.callService("storage.rejectNextCall", new Error("disk I/O error"), "get");
     await app.relaunch();
+    await page.getByRole("button", { name: "Retry" }).waitFor();
     await capture("Stored data unreadable");
 });
 

@@ -9,6 +9,7 @@ import { deleteAlbum } from "@/operations/albums";
 import { selectAlbumUses } from "@/state/selectors/albums";
 import { selectPictureCount } from "@/state/selectors/pictures";
 import { formatCount } from "@/utils/format";
+import { isolateText } from "@/utils/isolateText";
 import { SCREEN_NAMES } from "@/utils/screens";
 
 const describeUse = ({ screen, kind, rule, mode }, formatTime) => {
@@ -19,7 +20,7 @@ const describeUse = ({ screen, kind, rule, mode }, formatTime) => {
             rule.start === rule.end
                 ? "all-day time rule"
                 : `time rule ${formatTime(rule.start)} – ${formatTime(rule.end)}`,
-        mode: () => `${mode.name} mode`
+        mode: () => `${isolateText(mode.name)} mode`
     }[kind]();
     return `${SCREEN_NAMES[screen]}: ${role}`;
 };
@@ -55,7 +56,7 @@ const DeleteAlbumDialog = ({
         <ConfirmDialog
             visible
             destructive
-            title={`Delete “${album.name}”?`}
+            title={`Delete “${isolateText(album.name)}”?`}
             message={message}
             confirmLabel="Delete"
             onConfirm={confirmDeletion}

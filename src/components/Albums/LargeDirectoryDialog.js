@@ -2,7 +2,8 @@ import Banner from "@/components/Common/Banner";
 import ConfirmDialog from "@/components/Common/ConfirmDialog";
 import ValueRow from "@/components/Common/ValueRow";
 import { formatBytes, formatCount } from "@/utils/format";
-import { MAX_PICTURE_COUNT } from "@/utils/limits";
+import { isolateText } from "@/utils/isolateText";
+import { MAX_PICTURE_COUNT, STORAGE_RESERVE_BYTES } from "@/utils/limits";
 
 /** Asks before a large `directory`, a result of `measureDirectory` with its name, is copied. */
 const LargeDirectoryDialog = ({ directory, onConfirm, onDismiss }) => {
@@ -14,7 +15,7 @@ const LargeDirectoryDialog = ({ directory, onConfirm, onDismiss }) => {
         <ConfirmDialog
             visible
             title={`Copy ${formatCount(pictureCount, "picture")}?`}
-            message={`Wallturn keeps its own copy of each picture in ${name}. Copies are usually smaller than the originals.`}
+            message={`Wallturn keeps its own copy of each picture in ${isolateText(name)}. Copies are usually smaller than the originals.`}
             confirmLabel="Continue"
             onConfirm={onConfirm}
             onDismiss={onDismiss}
@@ -27,7 +28,9 @@ const LargeDirectoryDialog = ({ directory, onConfirm, onDismiss }) => {
                 />
             )}
             {exceedsFreeSpace && (
-                <Banner message="They may not all fit. Copying stops before your phone is full." />
+                <Banner
+                    message={`They may not all fit: copying stops when your phone has ${formatBytes(STORAGE_RESERVE_BYTES)} left.`}
+                />
             )}
         </ConfirmDialog>
     );

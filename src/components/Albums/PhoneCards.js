@@ -11,12 +11,13 @@ import rightDesign from "../../../assets/first-run/right.jpg";
 const ASPECT_RATIO = 0.48;
 // The window height that the header, text, buttons and tab bar take, in dp.
 const RESERVED_HEIGHT = 540;
+const MIN_HEIGHT = 104;
 
 /** Three fanned-out phones that show built-in designs, sized to the room that is left. */
 const PhoneCards = () => {
     const window = useWindowDimensions();
     const maxHeight = Math.min(window.width * 0.92, 440);
-    const height = clamp(window.height - RESERVED_HEIGHT, 150, maxHeight);
+    const height = clamp(window.height - RESERVED_HEIGHT, MIN_HEIGHT, maxHeight);
     const width = height * ASPECT_RATIO;
     const cardStyle = [styles.card, { width, height, borderRadius: width * 0.15 }];
 

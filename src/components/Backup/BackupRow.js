@@ -10,6 +10,7 @@ import { saveBackup, shareBackup } from "@/operations/backup/createBackup";
 import { showMessage } from "@/state/reducers/sessionReducer";
 import { selectTotalPictureCount } from "@/state/selectors/pictures";
 import { formatBytes, formatCount } from "@/utils/format";
+import { isolateText } from "@/utils/isolateText";
 import { PICTURES_DIRECTORY } from "@/utils/paths";
 
 import BackupSheet from "./BackupSheet";
@@ -52,7 +53,7 @@ const BackupRow = () => {
     const [saveToDirectory] = useExclusiveAction(async () => {
         const { value: directory } = await runOperation(() => pickers.pickDirectory());
         if (directory && (await runBackup(saveBackup({ directory, onProgress })))) {
-            dispatch(showMessage(`Backup saved in ${directory.name}`));
+            dispatch(showMessage(`Backup saved in ${isolateText(directory.name)}`));
         }
     });
 

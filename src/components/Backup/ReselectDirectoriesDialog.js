@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import AlbumCover from "@/components/Common/AlbumCover";
 import ListRow from "@/components/Common/ListRow";
 import { selectAlbums } from "@/state/selectors/albums";
+import { isolateText } from "@/utils/isolateText";
 
 import NoticeDialog from "./NoticeDialog";
 
@@ -30,7 +31,7 @@ const ReselectDirectoriesDialog = ({ onDismiss }) => {
                     compact
                     leading={<AlbumCover albumId={id} size={40} />}
                     title={name}
-                    subtitle={folderName && `Folder: ${folderName}`}
+                    subtitle={folderName && `Folder: ${isolateText(folderName)}`}
                     onPress={() => openAlbum(id)}
                 />
             ))}

@@ -52,6 +52,8 @@ const AlbumChoices = ({ header, onSelect, contentStyle }) => {
             renderItem={renderOption}
             initialNumToRender={INITIAL_ROW_COUNT}
             windowSize={5}
+            // Clipping, which is on by default on Android, would detach the name field.
+            removeClippedSubviews={false}
             keyboardShouldPersistTaps="handled"
             ListHeaderComponent={
                 <View style={styles.header}>

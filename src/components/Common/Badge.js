@@ -14,7 +14,7 @@ const Badge = ({ label, icon, overPicture = false, style }) => {
     return (
         <View style={[styles.badge, { backgroundColor }, style]}>
             {icon && <Icon name={icon} size={16} color={color} />}
-            <Text variant="caption" color={color} style={styles.label}>
+            <Text variant="caption" color={color} numberOfLines={3} style={styles.label}>
                 {label}
             </Text>
         </View>

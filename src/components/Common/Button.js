@@ -39,7 +39,7 @@ const Button = ({
             contentStyle={isFilled ? styles.filledContent : styles.textContent}
             labelStyle={[
                 isFilled ? styles.filledLabel : TYPOGRAPHY.labelSmall,
-                icon && styles.labelAfterIcon
+                isFilled && icon && styles.labelAfterIcon
             ]}
             {...props}
         >

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useOperation } from "@/hooks/useOperation";
@@ -30,6 +31,12 @@ const EditorScreen = ({ title, hasEdits, getSaveOperation, deletion, children })
         else setIsBusy(false);
     };
 
+    // The keyboard would cover a field's error, and the snackbar of a failed save.
+    const submitForm = () => {
+        Keyboard.dismiss();
+        runAndLeave(getSaveOperation());
+    };
+
     const deleteButton = deletion && (
         <IconButton
             icon="trash-can-outline"
@@ -42,13 +49,7 @@ const EditorScreen = ({ title, hasEdits, getSaveOperation, deletion, children })
         <Screen
             scrollable
             header={<Header title={title} actions={deleteButton} />}
-            footer={
-                <Button
-                    label="Save"
-                    loading={isBusy}
-                    onPress={() => runAndLeave(getSaveOperation())}
-                />
-            }
+            footer={<Button label="Save" loading={isBusy} onPress={submitForm} />}
         >
             {children}
             {deletion && (

@@ -9,7 +9,10 @@ import Scrim from "./Scrim";
 import Text from "./Text";
 
 export const HEADER_HEIGHT = 64;
-const SCRIM_SCALE = 2.1;
+
+// Multiples of the header's height. Icons need less contrast than a title.
+const TITLE_SCRIM_SCALE = 2.1;
+const ICON_SCRIM_SCALE = 1.5;
 
 /** The top bar of a stack screen. With `overPicture` it floats, white on a scrim. */
 const Header = ({
@@ -23,8 +26,9 @@ const Header = ({
     const { top } = useSafeAreaInsets();
     const goBack = useGoBack();
     const color = overPicture ? "onPicture" : "text";
+    const scrimScale = title ? TITLE_SCRIM_SCALE : ICON_SCRIM_SCALE;
     // Not a percentage: Yoga would resolve it against the height without the top padding.
-    const scrimStyle = { height: (top + HEADER_HEIGHT) * SCRIM_SCALE };
+    const scrimStyle = { height: (top + HEADER_HEIGHT) * scrimScale };
 
     return (
         <View style={[{ paddingTop: top }, overPicture && styles.floating]}>

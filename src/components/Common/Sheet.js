@@ -24,7 +24,7 @@ const Sheet = ({
 
     const heading = (
         <View style={styles.heading}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" numberOfLines={2}>
                 {title}
             </Text>
             {Boolean(subtitle) && (

@@ -22,7 +22,7 @@ const TextField = ({ label, error, ...props }) => (
 
 const styles = StyleSheet.create({
     note: { marginTop: SPACING.xs, paddingHorizontal: SPACING.lg },
-    outline: { borderRadius: RADII.tile }
+    outline: { borderRadius: RADII.thumbnail }
 });
 
 export default TextField;

@@ -1,5 +1,4 @@
-import { xor } from "es-toolkit";
-import { Fragment, useState } from "react";
+import { Fragment } from "react";
 
 import Header from "@/components/Common/Header";
 import RowGroup from "@/components/Common/RowGroup";
@@ -23,31 +22,19 @@ const SECTIONS = [
     { title: "Your data", topics: DATA_TOPICS }
 ];
 
-const HelpScreen = () => {
-    // Several stay open, because closing one above would move the tapped row.
-    const [expandedTopics, setExpandedTopics] = useState([]);
-
-    return (
-        <Screen scrollable header={<Header title="Help" />}>
-            {SECTIONS.map(({ title, topics }) => (
-                <Fragment key={title}>
-                    <SectionHeader title={title} />
-                    <RowGroup>
-                        {topics.map((topic) => (
-                            <HelpTopic
-                                key={topic.title}
-                                topic={topic}
-                                isExpanded={expandedTopics.includes(topic)}
-                                onToggle={() =>
-                                    setExpandedTopics(xor(expandedTopics, [topic]))
-                                }
-                            />
-                        ))}
-                    </RowGroup>
-                </Fragment>
-            ))}
-        </Screen>
-    );
-};
+const HelpScreen = () => (
+    <Screen scrollable header={<Header title="Help" />}>
+        {SECTIONS.map(({ title, topics }) => (
+            <Fragment key={title}>
+                <SectionHeader title={title} />
+                <RowGroup>
+                    {topics.map((topic) => (
+                        <HelpTopic key={topic.title} topic={topic} />
+                    ))}
+                </RowGroup>
+            </Fragment>
+        ))}
+    </Screen>
+);
 
 export default HelpScreen;

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Button from "@/components/Common/Button";
@@ -9,10 +10,12 @@ import { useServices } from "@/hooks/useServices";
 import { SPACING } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
-const HelpTopic = ({ topic, isExpanded, onToggle }) => {
+/** Stays open when another topic opens, because closing it would move the tapped row. */
+const HelpTopic = ({ topic }) => {
     const colors = useColors();
     const runOperation = useOperation();
     const { wallpaper } = useServices();
+    const [isExpanded, setIsExpanded] = useState(false);
 
     return (
         <View style={{ backgroundColor: colors.surface }}>
@@ -22,7 +25,7 @@ const HelpTopic = ({ topic, isExpanded, onToggle }) => {
                 color={isExpanded ? "accent" : undefined}
                 aria-expanded={isExpanded}
                 trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} />}
-                onPress={onToggle}
+                onPress={() => setIsExpanded(!isExpanded)}
             />
             {isExpanded && (
                 <View style={styles.body}>

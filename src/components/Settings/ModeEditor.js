@@ -1,5 +1,5 @@
 import { isEqual } from "es-toolkit";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useSelector } from "react-redux";
 
 import AlbumField from "@/components/Common/AlbumField";
@@ -9,6 +9,7 @@ import FieldNote from "@/components/Common/FieldNote";
 import RowGroup from "@/components/Common/RowGroup";
 import TextField from "@/components/Common/TextField";
 import { deleteMode, saveMode } from "@/operations/modes";
+import { isolateText } from "@/utils/isolateText";
 
 import ModePreview from "./ModePreview";
 import { getModeChanges, getModeErrors, hasAlbum } from "./modeForm";
@@ -21,6 +22,7 @@ const MIRROR_HINT = "Lock is set to Same as Home, so it follows the Home album."
 const ModeEditor = ({ initialMode }) => {
     const { id, kind, name } = initialMode;
     const [mode, setMode] = useState(initialMode);
+    const nameFieldRef = useRef(null);
     const [showsErrors, setShowsErrors] = useState(false);
     const isMirrored = useSelector((state) => state.screens.lock.mirrorHome);
     const errors = getModeErrors(mode);
@@ -31,6 +33,8 @@ const ModeEditor = ({ initialMode }) => {
 
     const getSaveOperation = () => {
         setShowsErrors(true);
+        // Focus scrolls the field and its error into view.
+        if (errors.name) nameFieldRef.current.focus();
         if (errors.name || errors.albums) return null;
         return saveMode(getModeChanges(mode, initialMode));
     };
@@ -38,7 +42,7 @@ const ModeEditor = ({ initialMode }) => {
     const deletion = id &&
         isManual && {
             label: "Delete mode",
-            title: `Delete ${name}?`,
+            title: `Delete “${isolateText(name)}”?`,
             message: "Its shortcut stops working. Its albums and pictures are kept.",
             operation: deleteMode(id)
         };
@@ -57,6 +61,7 @@ const ModeEditor = ({ initialMode }) => {
             />
             {isManual && (
                 <TextField
+                    ref={nameFieldRef}
                     label="Name"
                     value={mode.name}
                     error={showsErrors && errors.name}

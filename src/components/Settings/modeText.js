@@ -1,3 +1,5 @@
+import { isolateText } from "@/utils/isolateText";
+
 const describeAlbums = ({ homeAlbumId, lockAlbumId }, albumNames) => {
     if (!homeAlbumId && !lockAlbumId) return ["Choose albums"];
     if (homeAlbumId === lockAlbumId) return [`Home and Lock: ${albumNames[homeAlbumId]}`];
@@ -10,7 +12,7 @@ const describeAlbums = ({ homeAlbumId, lockAlbumId }, albumNames) => {
 const describeOutcome = ({ outcome, winnerName }) =>
     ({
         winning: "Active now",
-        outranked: `${winnerName} wins`,
+        outranked: `${isolateText(winnerName)} wins`,
         mirrored: "Lock follows Home",
         empty: "Album is empty"
     })[outcome];

@@ -8,13 +8,14 @@ import Text from "@/components/Common/Text";
 import { selectPictureCount, selectStarredCount } from "@/state/selectors/pictures";
 import { DARK_COLORS, RADII, SPACING } from "@/theme/tokens";
 import { formatCount, formatNumber } from "@/utils/format";
+import { isolateText } from "@/utils/isolateText";
 
 import { ORDER_LABELS } from "../orderLabels";
 import { useUsageBadge } from "../useUsageBadge";
 
 // In the dark theme the cover fades into the screen; in the light theme it ends as a card.
 const FADE_COLORS = ["00", "99", "ff"].map((alpha) => DARK_COLORS.background + alpha);
-const FADE_LOCATIONS = [0.35, 0.68, 1];
+const FADE_LOCATIONS = [0.42, 0.72, 1];
 
 const AlbumHero = ({ album, height }) => {
     const pictureCount = useSelector((state) => selectPictureCount(state, album.id));
@@ -40,7 +41,7 @@ const AlbumHero = ({ album, height }) => {
                     <Badge
                         overPicture
                         icon="folder-sync-outline"
-                        label={`Follows ${album.folderName}`}
+                        label={`Follows ${isolateText(album.folderName)}`}
                     />
                 )}
             </View>

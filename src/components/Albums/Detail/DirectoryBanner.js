@@ -1,4 +1,5 @@
 import Banner from "@/components/Common/Banner";
+import { isolateText } from "@/utils/isolateText";
 
 /** Says why a followed directory adds no pictures. Renders nothing while it does. */
 const DirectoryBanner = ({ album, actions }) => {
@@ -7,7 +8,7 @@ const DirectoryBanner = ({ album, actions }) => {
             <Banner
                 icon="folder-alert-outline"
                 title="Access lost – reselect folder"
-                message={`Wallturn can no longer see ${album.folderName}. The pictures that are already here stay.`}
+                message={`Wallturn can no longer see ${isolateText(album.folderName)}. The pictures that are already here stay.`}
                 actionLabel="Reselect folder"
                 onAction={actions.directoryPicker.pickDirectory}
             />
@@ -19,7 +20,7 @@ const DirectoryBanner = ({ album, actions }) => {
                 tone="info"
                 icon="pause-circle-outline"
                 title="Copying is paused"
-                message={`No more photos are added from ${album.folderName} until you resume.`}
+                message={`No more photos are added from ${isolateText(album.folderName)} until you resume.`}
                 actionLabel="Resume"
                 onAction={actions.rescanDirectory}
             />

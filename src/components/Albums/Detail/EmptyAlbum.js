@@ -1,5 +1,6 @@
 import EmptyState from "@/components/Common/EmptyState";
 import Screen from "@/components/Common/Screen";
+import { isolateText } from "@/utils/isolateText";
 
 import AddPicturesButton from "./AddPicturesButton";
 import AlbumHeader from "./AlbumHeader";
@@ -17,7 +18,7 @@ const describeEmptyAlbum = (album, isImporting) => {
         ? {
               icon: "folder-sync-outline",
               title: "No pictures yet",
-              message: `Photos that you add to ${album.folderName} will appear here.`
+              message: `Photos that you add to ${isolateText(album.folderName)} will appear here.`
           }
         : {
               icon: "image-multiple-outline",

@@ -34,7 +34,7 @@ const UseOnSheet = ({ album, visible, onDismiss }) => {
     return (
         <Sheet
             visible={visible}
-            title={`Use “${album.name}” on`}
+            title="Use this album on"
             subtitle="Choose when it changes in Schedule."
             onDismiss={onDismiss}
         >

@@ -1,13 +1,16 @@
 import { describeOverriddenChoice } from "@/components/Schedule/wording/overrideText";
 import { selectAlbum } from "@/state/selectors/albums";
 import { formatList } from "@/utils/format";
+import { isolateText } from "@/utils/isolateText";
 import { SCREEN_NAMES } from "@/utils/screens";
 
 /** Returns what choosing an album for `screen` would replace. */
 export const describeDefaultSource = (state, screen) => {
     const { mirrorHome, defaultAlbumId, singlePictureId } = state.screens[screen];
     if (mirrorHome) return "Now the same as Home";
-    if (defaultAlbumId) return `Now uses ${selectAlbum(state, defaultAlbumId).name}`;
+    if (defaultAlbumId) {
+        return `Now uses ${isolateText(selectAlbum(state, defaultAlbumId).name)}`;
+    }
     return singlePictureId ? "Now uses a single picture" : "Not set up yet";
 };
 

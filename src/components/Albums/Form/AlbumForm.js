@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useSelector } from "react-redux";
 
 import Button from "@/components/Common/Button";
@@ -36,6 +36,7 @@ const AlbumForm = ({ album }) => {
     const isImporting = useSelector((state) =>
         Boolean(selectImportProgress(state, savedAlbumId))
     );
+    const nameFieldRef = useRef(null);
     const [wasSubmitted, setWasSubmitted] = useState(false);
 
     const isBusy = isLoading || isSaving;
@@ -44,7 +45,9 @@ const AlbumForm = ({ album }) => {
 
     const submitForm = () => {
         setWasSubmitted(true);
-        if (!nameError && !directoryError) saveDraft(draft, leaveScreen);
+        // Focus scrolls the field and its error into view.
+        if (nameError) nameFieldRef.current.focus();
+        else if (!directoryError) saveDraft(draft, leaveScreen);
     };
 
     const footer = isImporting ? (
@@ -65,6 +68,7 @@ const AlbumForm = ({ album }) => {
     return (
         <Screen scrollable header={header} footer={footer}>
             <TextField
+                ref={nameFieldRef}
                 label="Name"
                 value={draft.name}
                 error={wasSubmitted || draft.name.trim() ? nameError : null}

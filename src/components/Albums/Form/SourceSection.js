@@ -1,6 +1,7 @@
 import Banner from "@/components/Common/Banner";
 import ButtonRow from "@/components/Common/ButtonRow";
 import SectionHeader from "@/components/Common/SectionHeader";
+import { isolateText } from "@/utils/isolateText";
 
 import LargeDirectoryDialog from "../LargeDirectoryDialog";
 import PhotoPickerDialog from "../PhotoPickerDialog";
@@ -57,7 +58,7 @@ const SourceSection = ({ album, albumDraft, directoryError, disabled }) => {
             {isPicked && Boolean(album?.folderUri) && (
                 <Banner
                     tone="info"
-                    message={`The album will stop following ${album.folderName}. It keeps its pictures.`}
+                    message={`The album will stop following ${isolateText(album.folderName)}. It keeps its pictures.`}
                 />
             )}
             {!isPicked && (
