@@ -4,7 +4,7 @@
     gap: 40px;
     justify-content: center;
     align-items: center;
-    padding: 16px 24px;
+    padding: 0 24px;
     background: #0b0e13;
     color: #f2f4f8;
     font:
@@ -21,8 +21,8 @@
     .phone {
         flex: none;
         overflow: hidden;
-        width: 412px;
-        height: min(915px, 100% - 16px);
+        height: min(915px, 100vh - 32px);
+        width: clamp(320px, round((100vh - 32px) * 0.45, 2px), 412px);
         border: 8px solid #283140;
         border-radius: 36px;
     }
@@ -114,8 +114,8 @@
     .screen {
         position: relative;
         box-sizing: border-box;
-        width: 189px;
-        height: 420px;
+        height: clamp(280px, 100vh - 470px, 420px);
+        aspect-ratio: 9 / 20;
         padding: 36px 10px;
         border-radius: 20px;
         outline: 1px solid #283140;
@@ -134,7 +134,7 @@
     }
 
     .clock {
-        font-size: 48px;
+        font-size: 40px;
         text-align: center;
         text-shadow: 0 1px 6px #0006;
     }
@@ -160,7 +160,7 @@
 
     .gallery {
         flex: 1;
-        max-height: 440px;
+        max-height: 300px;
         overflow: auto;
 
         input {
