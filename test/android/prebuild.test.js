@@ -135,6 +135,10 @@ test("disables backup and references the data extraction rules", async () => {
     });
 });
 
+test("does not mirror the layout on a right-to-left phone", async () => {
+    expect((await readApplication()).$["android:supportsRtl"]).toBe("false");
+});
+
 test.each(["cloud-backup", "device-transfer"])(
     "%s excludes all app data",
     async (section) => {
