@@ -1,21 +1,14 @@
-import { ImageFormat } from "@shopify/react-native-skia";
 import { delay } from "es-toolkit";
 
 import { renderDesign } from "@/designs/renderDesign";
+import { encodeImage } from "@/rendering/encodeImage";
 import { runWithDisposal } from "@/rendering/skiaResources";
 
-const IMAGE_FORMATS = { jpeg: ImageFormat.JPEG, png: ImageFormat.PNG };
-const JPEG_QUALITY = 92;
 const TWO_FRAMES_MS = 34;
 
 /** Returns `design` as "jpeg" or "png" bytes of `size` pixels. */
 export const encodeDesign = (design, size, format) =>
-    runWithDisposal((track) => {
-        const image = track(renderDesign(design, size));
-        const bytes = image.encodeToBytes(IMAGE_FORMATS[format], JPEG_QUALITY);
-        if (!bytes) throw new Error(`encodeToBytes failed for format ${format}`);
-        return bytes;
-    });
+    runWithDisposal((track) => encodeImage(track(renderDesign(design, size)), format));
 
 /**
  * Resolves to `{ design, size, bytes }`, a PNG of the screen's size. Rendering blocks the
