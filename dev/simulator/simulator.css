@@ -19,12 +19,22 @@
     }
 
     .phone {
+        position: relative;
         flex: none;
-        overflow: hidden;
         height: min(915px, 100vh - 32px);
         width: clamp(320px, round((100vh - 32px) * 0.45, 2px), 412px);
-        border: 8px solid #283140;
-        border-radius: 36px;
+        padding: 8px;
+
+        /* The bezel covers the corners, because Chromium clips a frame with WebGL badly. */
+        &::after {
+            content: "";
+            position: absolute;
+            inset: 0;
+            border: 8px solid #283140;
+            border-radius: 36px;
+            box-shadow: 0 0 0 8px #0b0e13;
+            pointer-events: none;
+        }
     }
 
     main {
