@@ -9,6 +9,8 @@ import Scrim from "./Scrim";
 import Text from "./Text";
 
 export const HEADER_HEIGHT = 64;
+// The title has one line, which it shares with the actions.
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 // Multiples of the header's height. Icons need less contrast than a title.
 const TITLE_SCRIM_SCALE = 2.1;
@@ -47,6 +49,7 @@ const Header = ({
                             variant="title"
                             color={color}
                             numberOfLines={1}
+                            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                         >
                             {title}
                         </Text>

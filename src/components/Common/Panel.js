@@ -15,6 +15,7 @@ const Panel = ({ style, children }) => {
     return (
         <View style={[styles.anchor, { bottom: bottom + SPACING.md }]}>
             <ScrollView
+                persistentScrollbar
                 // Also governs the taps in a dialog that is rendered inside the panel.
                 keyboardShouldPersistTaps="handled"
                 style={[

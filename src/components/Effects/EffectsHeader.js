@@ -27,6 +27,7 @@ const EffectsHeader = ({ title, onHideControls }) => {
                     variant="label"
                     color="onPicture"
                     numberOfLines={1}
+                    maxFontSizeMultiplier={1.2}
                     style={styles.title}
                 >
                     {title}

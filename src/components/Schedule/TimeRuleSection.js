@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { memo } from "react";
 import { useSelector } from "react-redux";
 
 import ListRow from "@/components/Common/ListRow";
@@ -69,4 +70,5 @@ const TimeRuleSection = ({ screen }) => {
     );
 };
 
-export default TimeRuleSection;
+// Its parent renders at each change of the screen's settings, and it can hold 100 rows.
+export default memo(TimeRuleSection);
