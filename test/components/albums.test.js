@@ -262,6 +262,17 @@ describe("Edit album", () => {
         ).toBeOnTheScreen();
     });
 
+    test("isolates a right-to-left name in the delete confirmation", async () => {
+        const testApp = await createTestStore({ pictureCount: 1, name: "טיול 2026" });
+        await openEditAlbum(testApp, testApp.albumId);
+
+        await pressButton("Delete album");
+
+        expect(
+            screen.getByText("Delete “\u200e\u2068טיול 2026\u2069”?")
+        ).toBeOnTheScreen();
+    });
+
     test("returns to Albums after Delete, even with unsaved edits", async () => {
         const testApp = await createTestStore({ pictureCount: 1 });
         await openEditAlbum(testApp, testApp.albumId);

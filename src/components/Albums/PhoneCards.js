@@ -9,7 +9,7 @@ import leftDesign from "../../../assets/first-run/left.jpg";
 import rightDesign from "../../../assets/first-run/right.jpg";
 
 const ASPECT_RATIO = 0.48;
-// The window height that the header, text, buttons and tab bar take, in dp.
+// The window height that the header, text, buttons and tab bar take at font scale 1, in dp.
 const RESERVED_HEIGHT = 540;
 const MIN_HEIGHT = 104;
 
@@ -17,7 +17,11 @@ const MIN_HEIGHT = 104;
 const PhoneCards = () => {
     const window = useWindowDimensions();
     const maxHeight = Math.min(window.width * 0.92, 440);
-    const height = clamp(window.height - RESERVED_HEIGHT, MIN_HEIGHT, maxHeight);
+    const height = clamp(
+        window.height - RESERVED_HEIGHT * window.fontScale,
+        MIN_HEIGHT,
+        maxHeight
+    );
     const width = height * ASPECT_RATIO;
     const cardStyle = [styles.card, { width, height, borderRadius: width * 0.15 }];
 

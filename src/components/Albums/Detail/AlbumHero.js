@@ -14,8 +14,10 @@ import { ORDER_LABELS } from "../orderLabels";
 import { useUsageBadge } from "../useUsageBadge";
 
 // In the dark theme the cover fades into the screen; in the light theme it ends as a card.
-const FADE_COLORS = ["00", "99", "ff"].map((alpha) => DARK_COLORS.background + alpha);
-const FADE_LOCATIONS = [0.42, 0.72, 1];
+// The name has its own gradient, so that it stays legible however tall the text grows.
+const getFadeColors = (alphas) => alphas.map((alpha) => DARK_COLORS.background + alpha);
+const BADGE_FADE_COLORS = getFadeColors(["00", "1a", "59", "a6"]);
+const CAPTION_FADE_COLORS = getFadeColors(["a6", "e0", "ff"]);
 
 const AlbumHero = ({ album, height }) => {
     const pictureCount = useSelector((state) => selectPictureCount(state, album.id));
@@ -30,12 +32,7 @@ const AlbumHero = ({ album, height }) => {
     return (
         <View style={[styles.hero, { minHeight: height }]}>
             <AlbumCover albumId={album.id} style={styles.cover} />
-            <LinearGradient
-                colors={FADE_COLORS}
-                locations={FADE_LOCATIONS}
-                style={StyleSheet.absoluteFill}
-            />
-            <View style={styles.badges}>
+            <LinearGradient colors={BADGE_FADE_COLORS} style={styles.badges}>
                 {usageBadge && <Badge overPicture {...usageBadge} />}
                 {album.source === "folder" && (
                     <Badge
@@ -44,13 +41,20 @@ const AlbumHero = ({ album, height }) => {
                         label={`Follows ${isolateText(album.folderName)}`}
                     />
                 )}
-            </View>
-            <Text role="heading" variant="display" color="onPicture" numberOfLines={2}>
-                {album.name}
-            </Text>
-            <Text variant="bodySmall" color="onPicture">
-                {facts.filter(Boolean).join(" · ")}
-            </Text>
+            </LinearGradient>
+            <LinearGradient colors={CAPTION_FADE_COLORS} style={styles.caption}>
+                <Text
+                    role="heading"
+                    variant="display"
+                    color="onPicture"
+                    numberOfLines={2}
+                >
+                    {album.name}
+                </Text>
+                <Text variant="bodySmall" color="onPicture">
+                    {facts.filter(Boolean).join(" · ")}
+                </Text>
+            </LinearGradient>
         </View>
     );
 };
@@ -58,8 +62,7 @@ const AlbumHero = ({ album, height }) => {
 const styles = StyleSheet.create({
     hero: {
         justifyContent: "flex-end",
-        padding: SPACING.lg,
-        paddingTop: 112,
+        paddingTop: 72,
         overflow: "hidden",
         borderBottomLeftRadius: RADII.sheet,
         borderBottomRightRadius: RADII.sheet
@@ -68,9 +71,14 @@ const styles = StyleSheet.create({
     badges: {
         flexDirection: "row",
         flexWrap: "wrap",
+        alignContent: "flex-end",
         gap: SPACING.xs,
-        marginBottom: SPACING.sm
-    }
+        minHeight: 104,
+        paddingHorizontal: SPACING.lg,
+        paddingTop: 40,
+        paddingBottom: SPACING.sm
+    },
+    caption: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg }
 });
 
 export default AlbumHero;

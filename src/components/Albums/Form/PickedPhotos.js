@@ -39,18 +39,20 @@ const PickedPhotos = ({ photos, isNewAlbum, isPicking, disabled, onAdd, onClear 
                 <Text variant="bodySmall" color="secondaryText" style={styles.count}>
                     {formatCount(photos.length, "photo")} picked
                 </Text>
-                <Button
-                    variant="text"
-                    label="Clear"
-                    disabled={disabled}
-                    onPress={onClear}
-                />
-                <Button
-                    variant="text"
-                    label="Add more"
-                    disabled={disabled}
-                    onPress={onAdd}
-                />
+                <View style={styles.buttons}>
+                    <Button
+                        variant="text"
+                        label="Clear"
+                        disabled={disabled}
+                        onPress={onClear}
+                    />
+                    <Button
+                        variant="text"
+                        label="Add more"
+                        disabled={disabled}
+                        onPress={onAdd}
+                    />
+                </View>
             </View>
         </View>
     );
@@ -65,7 +67,8 @@ const styles = StyleSheet.create({
         marginRight: -SPACING.sm,
         marginBottom: -SPACING.md
     },
-    count: { flexGrow: 1, paddingLeft: SPACING.xs }
+    buttons: { flexDirection: "row", marginLeft: "auto" },
+    count: { paddingLeft: SPACING.xs }
 });
 
 export default PickedPhotos;
