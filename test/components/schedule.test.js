@@ -312,7 +312,7 @@ describe("rule editor", () => {
             await createDayAndNight(),
             "/rules/edit?target=home"
         );
-        await pressControl("radio", "Weekend");
+        await pressControl("radio", "Sat, Sun");
         await pressControl("checkbox", "Saturday");
         await pressControl("checkbox", "Sunday");
 

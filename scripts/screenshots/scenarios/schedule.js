@@ -110,7 +110,7 @@ scenario("time rules", async ({ app, page, capture }) => {
     await getButton(page, "Add time rule").click();
     await capture("New rule, 12-hour clock");
     await page.getByRole("switch", { name: "All day" }).click();
-    await page.getByRole("radio", { name: "Weekend" }).click();
+    await page.getByRole("radio", { name: "Sat, Sun" }).click();
     await page.getByRole("checkbox", { name: "Saturday" }).click();
     await page.getByRole("checkbox", { name: "Sunday" }).click();
     await getButton(page, "Save").click();

@@ -62,8 +62,8 @@ const Framer = ({ picture, screen }) => {
 
     if (isMissing) {
         return (
-            <Screen header={header}>
-                <MissingPicture style={styles.stage} />
+            <Screen scrollable header={header}>
+                <MissingPicture style={styles.missing} />
             </Screen>
         );
     }
@@ -103,7 +103,8 @@ const Framer = ({ picture, screen }) => {
 };
 
 const styles = StyleSheet.create({
-    stage: { flex: 1, marginBottom: SPACING.sm, overflow: "hidden" }
+    stage: { flex: 1, marginBottom: SPACING.sm, overflow: "hidden" },
+    missing: { flexGrow: 1 }
 });
 
 export default Framer;

@@ -29,7 +29,12 @@ const EmptyPreview = ({ screen, onPress }) => {
                 <View style={styles.circle}>
                     <Icon name="plus" color={DARK_COLORS.onAccent} />
                 </View>
-                <Text variant="labelSmall" color="onPicture" style={styles.label}>
+                <Text
+                    variant="labelSmall"
+                    color="onPicture"
+                    maxFontSizeMultiplier={1.3}
+                    style={styles.label}
+                >
                     {label}
                 </Text>
             </Touchable>

@@ -6,9 +6,9 @@ const SKY_COLORS = ["#121833", "#2b3566", "#6b5f9e"];
 const SKY_LOCATIONS = [0, 0.45, 0.8];
 // From back to front. Each hill is wider than the parent, which clips it.
 const HILLS = [
-    { top: "70%", left: "-5%", width: "170%", backgroundColor: "#3a3d75" },
-    { top: "74%", left: "-85%", width: "190%", backgroundColor: "#282c59" },
-    { top: "82%", left: "-70%", width: "280%", backgroundColor: "#181c3c" }
+    { top: "68%", left: "15%", width: "130%", backgroundColor: "#3a3d75" },
+    { top: "73%", left: "-55%", width: "135%", backgroundColor: "#282c59" },
+    { top: "81%", left: "-30%", width: "190%", backgroundColor: "#181c3c" }
 ];
 
 /** Fills a phone-shaped parent with hills at dusk. */

@@ -10,7 +10,7 @@ import { WEEKDAY_NAMES } from "./wording/ruleText";
 const PRESETS = [
     { value: EVERY_DAY, label: "Every day" },
     { value: 0b0011111, label: "Mon – Fri" },
-    { value: 0b1100000, label: "Weekend" }
+    { value: 0b1100000, label: "Sat, Sun" }
 ];
 
 /** Edits a weekday bitmask: one row of initials where it fits, else two rows of names. */
@@ -46,7 +46,7 @@ const WeekdayChips = ({ weekdays, onChange }) => {
 const styles = StyleSheet.create({
     field: { gap: SPACING.sm },
     chips: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -2 },
-    chip: { paddingHorizontal: 2 },
+    chip: { padding: 2 },
     initial: { flex: 1 },
     name: { minWidth: "25%" }
 });
