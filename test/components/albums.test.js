@@ -164,6 +164,25 @@ describe("New album", () => {
         }
     );
 
+    test.each([
+        ["Pick photos", "pickers", "pickPhotos"],
+        ["Follow folder", "directories", "list"]
+    ])("releases what %s returns after a discard", async (label, serviceName, name) => {
+        const { services } = await openNewAlbum();
+        services.pickers.queuePhotos(createPhotos(2));
+        services.pickers.queueDirectory("Camera");
+        services[serviceName].pauseCalls(name);
+        await pressControl("radio", label);
+        await pressButton("Back");
+        await pressButton("Discard");
+
+        services[serviceName].resumeCalls();
+        await flushUpdates();
+
+        expect(services.pickers.getCachedPhotoCount()).toBe(0);
+        expect(services.directories.hasAccess("Camera")).toBe(false);
+    });
+
     test("keeps the form's values when the write fails", async () => {
         const { services } = await openNewAlbum(createPhotos(2));
         services.storage.rejectNextCall(new Error("SQLITE_FULL"));

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { useExclusiveAction } from "@/hooks/useExclusiveAction";
+import { useIsMounted } from "@/hooks/useIsMounted";
 import { useOperation } from "@/hooks/useOperation";
 import { useServices } from "@/hooks/useServices";
 import { releaseUnusedDirectory } from "@/operations/albums";
@@ -15,6 +16,7 @@ import { measureDirectory } from "@/operations/import/scanDirectory";
 export const useDirectoryPicker = (onPicked) => {
     const dispatch = useDispatch();
     const runOperation = useOperation();
+    const isMounted = useIsMounted();
     const { pickers } = useServices();
     const [isMeasuring, setIsMeasuring] = useState(false);
     const [largeDirectory, setLargeDirectory] = useState(null);
@@ -27,7 +29,7 @@ export const useDirectoryPicker = (onPicked) => {
         const { ok, value: size } = await runOperation(measureDirectory(grant.uri));
         setIsMeasuring(false);
 
-        if (!ok) dispatch(releaseUnusedDirectory(grant.uri));
+        if (!ok || !isMounted()) dispatch(releaseUnusedDirectory(grant.uri));
         else if (size.needsConfirmation) setLargeDirectory({ ...grant, ...size });
         else onPicked({ ...grant, ...size });
     });

@@ -9,7 +9,7 @@ import Scrim from "./Scrim";
 import Text from "./Text";
 
 export const HEADER_HEIGHT = 64;
-// The title has one line, which it shares with the actions.
+// The title shares the bar with the actions.
 const MAX_TITLE_FONT_SCALE = 1.4;
 
 // Multiples of the header's height. Icons need less contrast than a title.
@@ -48,7 +48,7 @@ const Header = ({
                             role="heading"
                             variant="title"
                             color={color}
-                            numberOfLines={1}
+                            numberOfLines={2}
                             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                         >
                             {title}

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { useIsMounted } from "@/hooks/useIsMounted";
 import { useServices } from "@/hooks/useServices";
 import { releaseUnusedDirectory } from "@/operations/albums";
 import { logError } from "@/utils/errors";
@@ -23,6 +24,7 @@ const createDraft = (album) => ({
  */
 export const useAlbumDraft = (album) => {
     const dispatch = useDispatch();
+    const isMounted = useIsMounted();
     const { pickers } = useServices();
     const [initialDraft] = useState(() => createDraft(album));
     const [draft, setDraft] = useState(initialDraft);
@@ -38,9 +40,10 @@ export const useAlbumDraft = (album) => {
         changeDraft({ photos: [] });
     };
 
-    const photoPicker = usePhotoPicker((photos) =>
-        changeDraft({ photos: [...draft.photos, ...photos] })
-    );
+    const photoPicker = usePhotoPicker((photos) => {
+        if (isMounted()) changeDraft({ photos: [...draft.photos, ...photos] });
+        else pickers.releasePhotos(photos).catch(logError);
+    });
 
     const directoryPicker = useDirectoryPicker((directory) => {
         if (directory.uri !== draft.directory?.uri) releaseDirectory();
