@@ -1,14 +1,16 @@
 import { Skia, TileMode } from "@shopify/react-native-skia";
 
-import { drawEnlarged, drawEnlargedByRowPairs } from "./drawEnlarged";
+import { drawEnlarged, drawEnlargedWithRepeatedRows } from "./drawEnlarged";
 import { renderImage, runWithDisposal } from "./skiaResources";
 
 const REFERENCE_SHORT_EDGE = 1080;
 // At this sigma in pixels, scaling the blurred image back up is not visible. Skia rounds
 // sigma to a box width; 3.7 rounds closer to a full-resolution blur than 4 does.
 const REDUCED_SIGMA = 3.7;
-// From this sigma, copying a row is off by about 3 of 255 levels on a black-white edge.
-const ROW_PAIR_SIGMA = 16;
+// With one copy of a row per 8 pixels of sigma, a black-white edge is off by at most
+// about 4 of 255 levels.
+const SIGMA_PER_REPEATED_ROW = 8;
+const MAX_REPEAT_COUNT = 3;
 
 /**
  * Fills `size` with blurred content, computed at reduced resolution. `blur` is the sigma
@@ -43,6 +45,10 @@ export const drawBlurred = (canvas, { size, blur, drawContent, drawOverlay }) =>
             })
         );
 
-        const draw = sigma >= ROW_PAIR_SIGMA ? drawEnlargedByRowPairs : drawEnlarged;
-        draw(canvas, { image: blurredImage, size });
+        const repeatCount = Math.min(
+            Math.floor(sigma / SIGMA_PER_REPEATED_ROW),
+            MAX_REPEAT_COUNT
+        );
+        const draw = repeatCount > 1 ? drawEnlargedWithRepeatedRows : drawEnlarged;
+        draw(canvas, { image: blurredImage, size, repeatCount });
     });

@@ -10,29 +10,33 @@ const BYTES_PER_PIXEL = 4;
 export const drawEnlarged = (canvas, { image, size }) =>
     drawImage(canvas, { image, rect: { x: 0, y: 0, ...size }, blendMode: BlendMode.Src });
 
-const doubleRows = (pixels, rowByteCount) => {
-    const doubledPixels = new Uint8Array(pixels.length * 2);
+const repeatRows = (pixels, rowByteCount, repeatCount) => {
+    const repeatedPixels = new Uint8Array(pixels.length * repeatCount);
     for (let offset = 0; offset < pixels.length; offset += rowByteCount) {
         const row = pixels.subarray(offset, offset + rowByteCount);
-        doubledPixels.set(row, 2 * offset);
-        doubledPixels.set(row, 2 * offset + rowByteCount);
+        for (let copyIndex = 0; copyIndex < repeatCount; copyIndex += 1) {
+            repeatedPixels.set(row, offset * repeatCount + copyIndex * rowByteCount);
+        }
     }
-    return doubledPixels;
+    return repeatedPixels;
 };
 
 /**
  * Like drawEnlarged, for an image so smooth that adjacent rows look the same: it
- * interpolates every second row and copies the others, which halves the work.
+ * interpolates one row in `repeatCount` and copies it, which divides the work.
  */
-export const drawEnlargedByRowPairs = (canvas, { image, size }) =>
+export const drawEnlargedWithRepeatedRows = (canvas, { image, size, repeatCount }) =>
     runWithDisposal((track) => {
-        const halfSize = { width: size.width, height: Math.ceil(size.height / 2) };
-        const halfCanvas = track(createSurface(halfSize)).getCanvas();
-        drawEnlarged(halfCanvas, { image, size: halfSize });
+        const { width } = size;
+        const shortSize = { width, height: Math.ceil(size.height / repeatCount) };
+        const shortCanvas = track(createSurface(shortSize)).getCanvas();
+        drawEnlarged(shortCanvas, { image, size: shortSize });
 
-        const rowByteCount = size.width * BYTES_PER_PIXEL;
-        const pixels = halfCanvas.readPixels(0, 0, { ...halfSize, ...OPAQUE_RGBA });
-        const data = track(Skia.Data.fromBytes(doubleRows(pixels, rowByteCount)));
-        const info = { width: size.width, height: halfSize.height * 2, ...OPAQUE_RGBA };
+        const rowByteCount = width * BYTES_PER_PIXEL;
+        const pixels = shortCanvas.readPixels(0, 0, { ...shortSize, ...OPAQUE_RGBA });
+        const data = track(
+            Skia.Data.fromBytes(repeatRows(pixels, rowByteCount, repeatCount))
+        );
+        const info = { width, height: shortSize.height * repeatCount, ...OPAQUE_RGBA };
         canvas.drawImage(track(Skia.Image.MakeImage(info, data, rowByteCount)), 0, 0);
     });
