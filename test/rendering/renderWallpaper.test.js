@@ -195,7 +195,8 @@ describe("effects", () => {
 
     test.each([
         [{ width: 540, height: 540 }, 12.5],
-        [{ width: 756, height: 757 }, 17.5]
+        [{ width: 756, height: 757 }, 17.5],
+        [{ width: 1080, height: 1081 }, 25]
     ])(
         "blur 25 at %j matches a full-resolution blur of sigma %d",
         (screenSize, sigma) => {

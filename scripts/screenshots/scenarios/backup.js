@@ -7,6 +7,24 @@ const ALBUMS = [
     { name: "Phone camera", pictureCount: 2, directoryName: "Camera" }
 ];
 
+const UNKNOWN_ID = "00000000-0000-4000-8000-000000000000";
+const TIME_RULE = {
+    id: UNKNOWN_ID,
+    screen: "home",
+    albumId: UNKNOWN_ID,
+    start: "09:00",
+    end: "17:00",
+    weekdays: 1,
+    priority: 1
+};
+
+// The service call that fails, by state name.
+const FAILED_CALLS = {
+    "Unreadable file": ["files", "copyFromUri"],
+    "Damaged archive": ["archive", "unzip"],
+    "Write failed": ["files", "readText"]
+};
+
 const createZip = (entries) => ({ name: "backup.zip", bytes: zipSync(entries) });
 
 /** Returns files that a restore refuses, by state name. */
@@ -22,6 +40,15 @@ const createRefusedFiles = (backupFile) => {
         "Truncated file": { ...backupFile, bytes: backupFile.bytes.slice(0, 1000) },
         "Missing pictures": createZip({ "manifest.json": entries["manifest.json"] }),
         "Invalid value": replaceText('"darken":0', '"darken":99'),
+        "Invalid manifest": replaceText(/.$/, ""),
+        "Invalid reference": replaceText(
+            '"defaultAlbumId":null',
+            `"defaultAlbumId":"${UNKNOWN_ID}"`
+        ),
+        "Too many rules": replaceText(
+            '"timeRules":[]',
+            `"timeRules":${JSON.stringify(Array(101).fill(TIME_RULE))}`
+        ),
         "Unsafe path": replaceText('"localPath":"', '"localPath":"../')
     };
 };
@@ -64,11 +91,18 @@ scenario("back up and restore", async ({ app, page, capture }) => {
     await pressButton("OK");
     await app.callService("files.setFreeBytes", 20000000000);
 
-    for (const [stateName, file] of Object.entries(createRefusedFiles(backupFile))) {
+    const captureRefusal = async (stateName, file) => {
         await pickBackup(file);
         await page.getByText("Couldn’t restore").waitFor();
         await capture(stateName);
         await pressButton("OK");
+    };
+    for (const [stateName, file] of Object.entries(createRefusedFiles(backupFile))) {
+        await captureRefusal(stateName, file);
+    }
+    for (const [stateName, [serviceName, name]] of Object.entries(FAILED_CALLS)) {
+        await app.callService(`${serviceName}.rejectNextCall`, new Error("EIO"), name);
+        await captureRefusal(stateName, backupFile);
     }
 });
 
