@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { countBy, pick } from "es-toolkit";
 
 import { changeImport } from "@/state/reducers/sessionReducer";
 import { selectAlbum, selectImportProgress } from "@/state/selectors/albums";
@@ -76,6 +76,16 @@ const handleBatchError = (error) => async (dispatch) => {
     return { outcomes: [], stopReason: capacityReason ?? "saveFailed" };
 };
 
+const createResult = (outcomes, stopReason) => {
+    const { added = 0, duplicate = 0 } = countBy(outcomes, (outcome) => outcome);
+    return {
+        addedCount: added,
+        duplicateCount: duplicate,
+        skippedCount: outcomes.length - added - duplicate,
+        stopReason
+    };
+};
+
 /**
  * Imports `sourceFiles` in order, inside `runImport`. Resolves to { addedCount,
  * duplicateCount, skippedCount, stopReason }; `stopReason` is null, "cancelled",
@@ -84,6 +94,9 @@ const handleBatchError = (error) => async (dispatch) => {
 export const importFiles =
     ({ albumId, sourceFiles, deadline }) =>
     async (dispatch, getState) => {
+        // The usual rescan finds nothing, and need not index the album a second time.
+        if (sourceFiles.length === 0) return createResult([], null);
+
         const pictures = selectAlbumPictures(getState(), albumId);
         const knownKeys = new Set(pictures.map(({ sourceKey }) => sourceKey));
         const job = { albumId, sourceFiles, knownKeys, deadline };
@@ -102,10 +115,5 @@ export const importFiles =
             stopReason = batch.stopReason;
         }
 
-        const addedCount = outcomes.filter((outcome) => outcome === "added").length;
-        const duplicateCount = outcomes.filter(
-            (outcome) => outcome === "duplicate"
-        ).length;
-        const skippedCount = outcomes.length - addedCount - duplicateCount;
-        return { addedCount, duplicateCount, skippedCount, stopReason };
+        return createResult(outcomes, stopReason);
     };
