@@ -1,7 +1,8 @@
+import { SCREENS } from "@/utils/screens";
+
 import { monitorCalls } from "./callMonitor";
 import { createTriggers } from "./triggers";
 
-const SCREENS = ["home", "lock"];
 const MAX_SHORTCUT_COUNT = 4;
 
 const INITIAL_DEVICE_STATE = {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import {
     createBackupFile,
@@ -6,14 +6,10 @@ import {
     readLibrary,
     startAppOnOtherDevice
 } from "../support/backups";
+import { pressButton } from "../support/controls";
 import { createPhoto } from "../support/photos";
 import { flushUpdates, renderApp } from "../support/renderApp";
 import { createTestStore } from "../support/testStore";
-
-const pressButton = async (name) => {
-    fireEvent.press(await screen.findByRole("button", { name }));
-    await flushUpdates();
-};
 
 /** Opens Settings on a phone with one album, and picks `file` for a restore. */
 const startRestore = async (file) => {
