@@ -7,8 +7,8 @@ const REFERENCE_SHORT_EDGE = 1080;
 // At this sigma in pixels, scaling the blurred image back up is not visible. Skia rounds
 // sigma to a box width; 3.7 rounds closer to a full-resolution blur than 4 does.
 const REDUCED_SIGMA = 3.7;
-// With one copy of a row per 8 pixels of sigma, a black-white edge is off by at most
-// about 4 of 255 levels.
+// A stronger blur has gentler slopes, so more rows can repeat with the same step between
+// them.
 const SIGMA_PER_REPEATED_ROW = 8;
 const MAX_REPEAT_COUNT = 3;
 
